@@ -390,6 +390,14 @@
   category: others
   keywords: [gratitude, accepting help, gift, debt, thanks, pride]
 
+- id: on-benefits-3-1
+  text: >-
+    It is ungrateful to deny a kindness, to hide it, or to make no return. But the most ungrateful of all is the one who has forgotten it.
+  author: Seneca
+  source: On Benefits 3.1
+  category: others
+  keywords: [gratitude, forgetting, thanks, teacher, parents, favour]
+
 - id: consolation-to-marcia-10
   text: >-
     The heart must often be reminded to love things as sure to leave, indeed as already leaving.
