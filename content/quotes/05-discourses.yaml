@@ -470,6 +470,14 @@
   category: desire
   keywords: [peace and quiet, holiday, interrupted, retirement, busy, leisure]
 
+- id: discourses-4-4-b
+  text: >-
+    If you fall in with a crowd, call it the games, a gathering, a festival, and try to celebrate along with everyone. What sight is more pleasant, to one who loves humankind, than a great many people?
+  author: Epictetus
+  source: Discourses 4.4
+  category: others
+  keywords: [crowds, commute, tourists, noise, strangers, city]
+
 - id: discourses-4-5
   text: >-
     A good and wise person quarrels with nobody and, as far as he is able, does not let others quarrel either.
