@@ -1,0 +1,10 @@
+import * as v from 'valibot';
+
+/** A question as it is counted, stored and sent: composed accents, plain line ends, no outer space. */
+export const tidyQuestion = (text) => text.normalize('NFC').replace(/\r\n?/g, '\n').trim();
+
+/** The length of a question in Unicode code points, the same on the phone and on the server. */
+export const questionLength = (text) => Array.from(tidyQuestion(text)).length;
+
+/** What `POST /mentor` answers. */
+export const ReplySchema = v.object({ reply: v.string(), flagged: v.boolean() });

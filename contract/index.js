@@ -1,0 +1,3 @@
+export * from './Content.js';
+export * from './Limits.js';
+export * from './Mentor.js';

@@ -1,0 +1,70 @@
+import { existsSync, readdirSync } from 'node:fs';
+import path from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { keyOf, WrittenSchemas } from '@headland/contract';
+
+import { readContentFile } from './File.js';
+import { readMediaIndex, withMedia } from './Media.js';
+
+const CONTENT_FOLDER = fileURLToPath(new URL('../../../content', import.meta.url));
+const FILE_NAME = /^([a-z0-9][a-z0-9-]*)\.yaml$/;
+
+/** Everything that is wrong with the content, a line each: file, item, field and cause. */
+export class ContentError extends Error {
+    constructor(faults) {
+        super(faults.join('\n'));
+        this.faults = faults;
+    }
+}
+
+function readKind(kind, { root, media, quoteIds, faults }) {
+    const folder = path.join(root, kind);
+    const names = existsSync(folder) ? readdirSync(folder).filter((name) => !name.startsWith('.')) : [];
+    const firstSeenIn = new Map();
+
+    return names.sort().flatMap((fileName) => {
+        const inFile = (...where) => faults.push([`${kind}/${fileName}`, ...where].join(': '));
+        const name = FILE_NAME.exec(fileName)?.[1];
+        if (!name) {
+            inFile('a file name takes small letters, digits and hyphens, and ends in .yaml');
+            return [];
+        }
+        const items = readContentFile(path.join(folder, fileName), kind, inFile).map((item) => {
+            const key = keyOf(item);
+            const inItem = (...where) => inFile(`item ${key}`, ...where);
+            if (firstSeenIn.has(key)) {
+                inItem(item.id ? 'id' : 'day', `is already used in ${firstSeenIn.get(key)}`);
+            } else {
+                firstSeenIn.set(key, fileName);
+            }
+            if (item.quoteId && !quoteIds.has(item.quoteId)) {
+                inItem('quoteId', `there is no quote ${item.quoteId}`);
+            }
+            return withMedia(kind, item, media, inItem);
+        });
+        return [{ kind, name, items }];
+    });
+}
+
+/**
+ * Reads and checks a content folder.
+ * @returns {{ files: { kind: string, name: string, items: object[] }[], items: Record<string, object[]>, mediaRoot: string }}
+ * @throws {ContentError}
+ */
+export function loadContent(root = CONTENT_FOLDER) {
+    const mediaRoot = path.resolve(root, 'media');
+    const context = { root, media: readMediaIndex(mediaRoot), faults: [] };
+    const quoteFiles = readKind('quotes', context);
+    context.quoteIds = new Set(quoteFiles.flatMap((file) => file.items.map(keyOf)));
+
+    const kinds = Object.keys(WrittenSchemas);
+    const files = kinds.flatMap((kind) => (kind === 'quotes' ? quoteFiles : readKind(kind, context)));
+    if (files.length === 0) {
+        context.faults.push(`${root}: holds no content`);
+    }
+    if (context.faults.length > 0) {
+        throw new ContentError(context.faults);
+    }
+    const itemsOf = (kind) => files.filter((file) => file.kind === kind).flatMap((file) => file.items);
+    return { files, items: Object.fromEntries(kinds.map((kind) => [kind, itemsOf(kind)])), mediaRoot };
+}
