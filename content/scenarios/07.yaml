@@ -114,14 +114,6 @@
     Name something you once badly wanted and now have. Mark it this evening in some small way, out loud.
   options:
     - id: a
-      kind: emotion
-      motive: fear
-      xp: 0
-      text: >-
-        Agree to the party, once you have had the roof looked at.
-      outcome: >-
-        The roofer gives it ten more years, and you move on to the boiler. By spring a party would seem odd. You believe gladness is safe only when nothing else can go wrong, and no such Saturday exists.
-    - id: b
       kind: reason
       motive: wisdom
       xp: 15
@@ -129,6 +121,14 @@
         Buy the sausages and invite the whole row for Saturday.
       outcome: >-
         Someone burns a copy of the statement on the barbecue, and your husband makes a very short speech. The roof will need doing one day either way. You worked a quarter of a century for this afternoon and were there for it.
+    - id: b
+      kind: emotion
+      motive: fear
+      xp: 0
+      text: >-
+        Agree to the party, once you have had the roof looked at.
+      outcome: >-
+        The roofer gives it ten more years, and you move on to the boiler. By spring a party would seem odd. You believe gladness is safe only when nothing else can go wrong, and no such Saturday exists.
     - id: c
       kind: emotion
       motive: craving
@@ -371,7 +371,7 @@
       motive: courage
       xp: 15
       text: >-
-        Send the same pages to the next name on the list.
+        Send the same pages, unchanged, to the next name on your list of agents.
       outcome: >-
         It takes ten minutes, and she may well say no too. Twelve form letters are about what you predicted when you were thinking clearly. Nothing has been learned that would change the plan, so you stay with it.
     - id: b
@@ -616,7 +616,7 @@
       motive: temperance
       xp: 20
       text: >-
-        Stay upstairs and finish your coffee.
+        Stay upstairs with your coffee, and give no opinion on the leggings.
       outcome: >-
         Your daughter goes to school dressed like a traffic cone and has a lovely day. You asked to be rid of a job, and the deciding was part of the job. The coffee is hot for the first time in years.
     - id: b

@@ -9,14 +9,6 @@
     When someone brings you a problem today, find out whether they want ideas or company before you supply either.
   options:
     - id: a
-      kind: emotion
-      motive: pride
-      xp: 0
-      text: >-
-        Hear her out, then ask whether she has thought of sending an email.
-      outcome: >-
-        She thought of it at half past nine this morning. The story stops, and she goes to run a bath. You assumed that your value to her lies in being clever, even when she had ordered something else.
-    - id: b
       kind: reason
       motive: temperance
       xp: 15
@@ -24,6 +16,14 @@
         Sit on the answer and ask what the practice manager said next.
       outcome: >-
         It takes another quarter of an hour and includes an impression. By the end she is hungry and cheerful. She told you what would help, and you credited her with knowing. Your idea will be just as good on Saturday.
+    - id: b
+      kind: emotion
+      motive: pride
+      xp: 0
+      text: >-
+        Hear her out, then ask whether she has thought of sending an email.
+      outcome: >-
+        She thought of it at half past nine this morning. The story stops, and she goes to run a bath. You assumed that your value to her lies in being clever, even when she had ordered something else.
     - id: c
       kind: emotion
       motive: anger
@@ -309,7 +309,7 @@
       motive: temperance
       xp: 15
       text: >-
-        Say it was lovely, and leave it at that.
+        Say that it was lovely, leave it there, and move over so that he can get at the toaster.
       outcome: >-
         He says good, and tells you about a fox he saw at one in the morning. It appears there are other hours. The habit was for putting your own life in order, and it works without converts.
     - id: c
@@ -484,7 +484,7 @@
       motive: justice
       xp: 15
       text: >-
-        Close the app and go back on Saturday as usual.
+        Close the app without giving any stars, and go back on Saturday as usual.
       outcome: >-
         Saturday’s eggs are as good as ever, and the cook is on the mend. She had already done everything a person can do about a mistake. There was nothing left that the public needed warning of.
     - id: c
@@ -527,7 +527,7 @@
       motive: justice
       xp: 15
       text: >-
-        Go down to the basement for the sixth time today.
+        Stop typing and go down to the basement for the sixth time since this morning.
       outcome: >-
         It is a three. You climb back up and type it, and no one will ever know. That digit is five years of somebody’s working life, and for the moment you are the only person looking after it.
 
@@ -647,14 +647,6 @@
     When someone declines your help today, believe them the first time, and stay as friendly as you were before.
   options:
     - id: a
-      kind: emotion
-      motive: pride
-      xp: 0
-      text: >-
-        Give it a few minutes, then tell her about a time when talking helped you.
-      outcome: >-
-        She listens politely, and ends up comforting you about your father. You could not quite believe that your help was not the thing needed. She had one hour to herself before facing everyone, and it has gone.
-    - id: b
       kind: reason
       motive: justice
       xp: 15
@@ -662,6 +654,14 @@
         Go back to your book and leave her to cry.
       outcome: >-
         You read the same page several times. When the trolley comes you shake your head for both of you. She is safe, and has said what she wants. At her stop she touches the table and says thank you.
+    - id: b
+      kind: emotion
+      motive: pride
+      xp: 0
+      text: >-
+        Give it a few minutes, then tell her about a time when talking helped you.
+      outcome: >-
+        She listens politely, and ends up comforting you about your father. You could not quite believe that your help was not the thing needed. She had one hour to herself before facing everyone, and it has gone.
     - id: c
       kind: emotion
       motive: fear
@@ -787,14 +787,6 @@
     Write down, in one line, what your most cherished routine is for. Check that today it serves that purpose.
   options:
     - id: a
-      kind: emotion
-      motive: craving
-      xp: 0
-      text: >-
-        Settle her next door with a cartoon, and give her a proper cuddle when you have finished.
-      outcome: >-
-        You write three lines on kindness with the theme tune coming through the wall. By the time you emerge she no longer needs you. The unbroken run has become the thing you want, in place of what it was for.
-    - id: b
       kind: reason
       motive: wisdom
       xp: 15
@@ -802,6 +794,14 @@
         Shut the journal and hear about the wolves.
       outcome: >-
         There were six, and one had Grandad’s hat. By the time they are dealt with the house is awake and your half hour has gone. Two hundred mornings of practice were for an occasion of about this kind.
+    - id: b
+      kind: emotion
+      motive: craving
+      xp: 0
+      text: >-
+        Settle her next door with a cartoon, and give her a proper cuddle when you have finished.
+      outcome: >-
+        You write three lines on kindness with the theme tune coming through the wall. By the time you emerge she no longer needs you. The unbroken run has become the thing you want, in place of what it was for.
     - id: c
       kind: emotion
       motive: anger

@@ -79,6 +79,14 @@
     Say “that’s outside my budget” once today, or rehearse it aloud, in the tone you would use to give the time.
   options:
     - id: a
+      kind: reason
+      motive: courage
+      xp: 20
+      text: >-
+        Say that you only had soup, and put in twelve pounds.
+      outcome: >-
+        Somebody says, “Oh, of course,” and does the sum again. One person looks at you for slightly too long. Your means are a plain fact, like your height, and stating it took four seconds and saved forty-six pounds.
+    - id: b
       kind: emotion
       motive: pride
       xp: 0
@@ -86,7 +94,7 @@
         Put in your share with good grace, and economise next week.
       outcome: >-
         It goes on the overdraft, and you walk to work for nine days resenting people who have no idea. You thought that being seen to count your money would be worse than not having any.
-    - id: b
+    - id: c
       kind: emotion
       motive: anger
       xp: 0
@@ -94,14 +102,6 @@
         Ask for the itemised bill, so that everyone can pay for exactly what they had.
       outcome: >-
         Twenty minutes of arithmetic finish off the party. The others were happy to split; only you needed a different figure. You had decided that they were taking advantage, and made it a matter of principle for the whole table.
-    - id: c
-      kind: reason
-      motive: courage
-      xp: 20
-      text: >-
-        Say that you only had the soup, put in twelve pounds, and let them divide the rest by nine.
-      outcome: >-
-        Somebody says, “Oh, of course,” and does the sum again. One person looks at you for slightly too long. Your means are a plain fact, like your height, and stating it took four seconds and saved forty-six pounds.
 
 - id: lost-child
   version: 1
@@ -169,7 +169,7 @@
       motive: justice
       xp: 20
       text: >-
-        Bring them to the front row and give the whole talk, with every one of the slides.
+        Give the whole hour, with every one of the slides.
       outcome: >-
         It is odd for five minutes, and then it is a talk. The man’s grandfather turns out to have been a lock-keeper. You are still out of pocket on the hall, and each of them got all that sixty would have.
 
@@ -317,9 +317,9 @@
       motive: courage
       xp: 20
       text: >-
-        Turn up at his flat uninvited, tonight, and be ready to call for help if he does not answer.
+        Turn up at his flat tonight, uninvited.
       outcome: >-
-        He opens the door at the third knock, unshaven and not pleased. You ask directly how bad it is, and stay while he tells you. Tomorrow you will ring the doctor together. Intruding was much the smaller risk.
+        He opens at the third knock, just before you would have rung for help. You ask directly how bad it is, and stay while he tells you. Together you call the out-of-hours doctor. Intruding was much the smaller risk.
 
 - id: self-made
   version: 1
@@ -457,7 +457,7 @@
       motive: justice
       xp: 15
       text: >-
-        Have her check that nothing else is missing, and take the next appointment.
+        Check whether anything else is missing, and rebook.
       outcome: >-
         She spots that your photograph is the wrong size, which saves you a third visit. The morning is lost, and it was your oversight that lost it. Once that was admitted, she turned out to be a useful person to have met.
 
@@ -472,14 +472,6 @@
     Identify your own first sign of being too tired to do a thing well, and decide now what you will do when it appears.
   options:
     - id: a
-      kind: emotion
-      motive: pride
-      xp: 0
-      text: >-
-        Stay, and get a colleague to double-check everything you give.
-      outcome: >-
-        By three the colleague is busy elsewhere and you are reading each label four times. You get away with it, as far as you know. You think of yourself as someone who never lets the ward down, and the patients carried that risk.
-    - id: b
       kind: reason
       motive: courage
       xp: 25
@@ -487,6 +479,14 @@
         Tell her about the label, refuse the shift and go home.
       outcome: >-
         She is short with you, and you feel like a deserter at the bus stop. The manager is woken, which is what managers are for. The patients needed a safe nurse, and you had good evidence that you were no longer one.
+    - id: b
+      kind: emotion
+      motive: pride
+      xp: 0
+      text: >-
+        Stay, and get a colleague to double-check everything you give.
+      outcome: >-
+        By three the colleague is busy elsewhere and you are reading each label four times. You get away with it, as far as you know. You think of yourself as someone who never lets the ward down, and the patients carried that risk.
     - id: c
       kind: emotion
       motive: fear
@@ -507,14 +507,6 @@
     Recall one afternoon with someone you have lost, in as much detail as you can. Notice that it needs no object to hold it.
   options:
     - id: a
-      kind: emotion
-      motive: envy
-      xp: 0
-      text: >-
-        Tell him about the promise, making it clear that you do not expect anything.
-      outcome: >-
-        He can no longer wear it or give it up in peace, so it goes into a drawer. You did expect something. It seemed that if you could not have the comfort, he should at least know it was yours.
-    - id: b
       kind: reason
       motive: temperance
       xp: 25
@@ -522,6 +514,14 @@
         Leave the watch on his wrist, and tell him about the day’s fishing without that part of it.
       outcome: >-
         He had never heard about your father falling in. The sight of the watch still catches you at times. Most likely an old man simply forgot, and on that riverbank he wanted you to have it, which remains true.
+    - id: b
+      kind: emotion
+      motive: envy
+      xp: 0
+      text: >-
+        Tell him about the promise, making it clear that you do not expect anything.
+      outcome: >-
+        He can no longer wear it or give it up in peace, so it goes into a drawer. You did expect something. It seemed that if you could not have the comfort, he should at least know it was yours.
     - id: c
       kind: emotion
       motive: grief
@@ -737,7 +737,7 @@
       motive: temperance
       xp: 15
       text: >-
-        Ask if she has someone who could help carry it over this afternoon.
+        Give it to the boy, stool and all.
       outcome: >-
         There is a pang, for the person who was going to learn. Then there is a rectangle of clean carpet, and on warm evenings the same eight bars through an open window. You had nine years of evidence and acted on it.
 
@@ -764,7 +764,7 @@
       motive: wisdom
       xp: 20
       text: >-
-        Post nothing about it, and read what the reporters there have found in a few days’ time.
+        Post nothing about it until you know more.
       outcome: >-
         You lose two hundred followers and are called a coward. By the weekend the picture is quite different, and you give to a relief fund. Nobody in that country was worse off for lacking a baker’s first impression.
     - id: c
@@ -834,7 +834,7 @@
       motive: wisdom
       xp: 20
       text: >-
-        Move in on Sunday, and agree what you will put towards the bills.
+        Accept, and agree what you will put towards the bills.
       outcome: >-
         You sleep under your niece’s old glow stars, and some nights it is humbling. By spring you have the deposit, and know your sister better. A business failed; the sensible next step was still there to be taken.
     - id: c
