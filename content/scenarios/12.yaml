@@ -142,7 +142,7 @@
       motive: anger
       xp: 0
       text: >-
-        Accept the result and quietly start working from home more.
+        Accept the result, and work from the kitchen table on most days.
       outcome: >-
         Nobody notices that it is a protest. You miss the talk in which the next project gets shared out, and your kitchen faces a wall. The office was supposed to feel your absence, and you are the one who does.
 
@@ -161,7 +161,7 @@
       motive: craving
       xp: 0
       text: >-
-        Set the new method up properly, so that this time it lasts.
+        Spend the morning moving the list over to the new method.
       outcome: >-
         By one o’clock the three tasks have colours, contexts and a weekly review. Arranging them gave you the pleasant feeling of having done them, and that feeling is what the last four books sold you too.
     - id: b
@@ -204,7 +204,7 @@
       motive: pride
       xp: 0
       text: >-
-        Thank her, then explain kindly what the neurologist has found.
+        Thank her for the pillow, and tell her what the neurologist says.
       outcome: >-
         She listens, nods and slides the pillow back into her bag. Everything you said was correct. You took a present for a claim that needed answering, though nobody at the table was about to act on it.
     - id: c
@@ -231,7 +231,7 @@
       motive: pride
       xp: 0
       text: >-
-        Keep the mood up and try the sheep track, which heads the right way.
+        Fold the map and lead on down the sheep track, which heads the right way.
       outcome: >-
         It ends in a bog, and you finish by the light of phones. Nine people took a gamble they did not know about. The chief merit of the short cut was that it needed no announcement.
     - id: b
@@ -309,7 +309,7 @@
       motive: fear
       xp: 0
       text: >-
-        Agree to swap, and get up to walk every half hour.
+        Give him the seat, and walk the aisle every half hour.
       outcome: >-
         The seat-belt sign stays on for two hours, and you limp through the first days of your trip. It passed for kindness. Mostly you rated ten seconds of strangers’ disapproval as worse than six hours of pain.
     - id: c
@@ -371,7 +371,7 @@
       motive: craving
       xp: 0
       text: >-
-        Read it through once, so that it has no mystery left.
+        Read the six pages tonight and be done with them.
       outcome: >-
         It takes nine minutes, and you can still recite parts a year later. In the next video you smile with your mouth shut. The itch claimed to be a need for information, though you had been told there was none.
     - id: b
@@ -406,7 +406,7 @@
       motive: craving
       xp: 0
       text: >-
-        Sign, on condition that you only ever say you wear it.
+        Sign the contract, and say only that you wear the thing.
       outcome: >-
         Every word is true, and it appears under a photograph of you winning. Four juniors save up for one. The careful wording was for your own comfort; the company knew what people would take it to mean, and so did you.
     - id: b
@@ -527,7 +527,7 @@
       motive: craving
       xp: 0
       text: >-
-        Go in for a tea instead, so that you keep the ritual.
+        Go in as usual, and buy a tea in place of the pastry.
       outcome: >-
         The tea works for two days. On the third you are standing at the counter with your card out, and the almond ones have just come from the oven. The plan was drawn up by the part of you that wanted to be in the shop.
 
@@ -554,7 +554,7 @@
       motive: envy
       xp: 0
       text: >-
-        Take your breaks elsewhere for a week or two, so that they can enjoy it freely.
+        Send a card, and take your breaks in the yard until the excitement has died down.
       outcome: >-
         They notice, and lower their voices whenever you pass. Two weeks turn into the new arrangement. It was presented as tact, but you could not bear to watch, and now you are short of eight friends as well.
     - id: c
@@ -616,7 +616,7 @@
       motive: fear
       xp: 0
       text: >-
-        Say it had stopped being a good fit, and move on to your agency record.
+        Say the depot was the wrong fit, and go on to your record with the agency.
       outcome: >-
         She nods, and the reference arrives on Thursday. Lateness she might have overlooked, but now she wonders what else was smoothed. You treated the old fault as unsayable, and so turned it into a fresh one.
     - id: b
@@ -651,7 +651,7 @@
       motive: fear
       xp: 0
       text: >-
-        Find him a walking group that happens to meet on Thursdays.
+        Find him a place in the walking group that meets on Thursdays.
       outcome: >-
         He tries it to please you, then gives it up so that you will not be lonely. You assumed the truth would wound him, and now two people are giving up their Thursdays for each other.
     - id: b
@@ -745,7 +745,7 @@
       motive: craving
       xp: 0
       text: >-
-        Take two weeks off and go somewhere with sun.
+        Book two weeks off and go where the sun is.
       outcome: >-
         You wake at five in a beautiful place. Coming home is worse, since the holiday was what you had in reserve. You hoped that something pleasant enough would shift it, when pleasure is the very thing that has stopped arriving.
 
@@ -842,7 +842,7 @@
       motive: pride
       xp: 0
       text: >-
-        Tell him yours is done, and use the time to go carefully over his.
+        Tell him yours is done, and spend the minutes on checking his.
       outcome: >-
         The dive goes well. He learns that checks are for beginners, and looks forward to dropping them. You have begun to think of safety as a quality you possess, when it was only ever something you did.
     - id: c

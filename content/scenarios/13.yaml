@@ -56,7 +56,7 @@
       motive: fear
       xp: 0
       text: >-
-        Take £300 off unprompted, and advise him to get it serviced before long.
+        Take £300 off the price, and tell him to get the bike serviced.
       outcome: >-
         He thinks you are the nicest seller he has met. The discount bought off your conscience at half price and spared you an awkward minute. He rides away without the one fact that could keep him upright.
     - id: c
@@ -118,7 +118,7 @@
       motive: fear
       xp: 0
       text: >-
-        Buy a wetsuit and offer to come along, so that you can share it.
+        Buy a wetsuit, and put your name down for the weekend too.
       outcome: >-
         She says that would be lovely, a moment late. You shiver on a rock while she keeps swimming back to check on you. You had no wish to swim; you thought that any happiness you were not present for was a risk.
     - id: b
@@ -223,7 +223,7 @@
       motive: grief
       xp: 0
       text: >-
-        Send the family on the boat, and give the beach one last morning.
+        Send the family on the boat, and spend a last morning on the beach.
       outcome: >-
         One last morning becomes three. In the photographs of the dolphins there is one parent. Stopping felt like saying that the marriage did not matter, so you spent the week away from the person you married.
     - id: b
@@ -266,7 +266,7 @@
       motive: fear
       xp: 0
       text: >-
-        Give it no reaction at all, so that the word loses its interest.
+        Keep your eyes on the road, say nothing, and let the word die of neglect.
       outcome: >-
         The word may well fade. The lesson that other drivers are enemies continues every morning at ten past eight. Ignoring it is sound advice about children, and it suited you because it required nothing of the adult.
     - id: c
@@ -301,7 +301,7 @@
       motive: fear
       xp: 0
       text: >-
-        Add five per cent, with a note explaining your costs.
+        Add five per cent, and explain the cost of fabric.
       outcome: >-
         Nobody objects, and nothing changes; the rent takes it by spring. You chose the figure by asking what no one could possibly mind. Eight months of people queuing had not convinced you that they come for the work.
     - id: c
@@ -667,7 +667,7 @@
       motive: fear
       xp: 0
       text: >-
-        Move it all into savings, and stay in until you know your costs.
+        Put the whole loan into savings today, and say no to both.
       outcome: >-
         The money lasts beautifully. After the third refusal they stop knocking, and you hear them come home through the wall. You treated every pound as a danger, when ten minutes of arithmetic would have shown you what was safe to enjoy.
 
@@ -694,7 +694,7 @@
       motive: pride
       xp: 0
       text: >-
-        Let her have it for £40, and mention what you turned down.
+        Hand over the cot for £40, and tell her what you turned down.
       outcome: >-
         She apologises, hunts through her bag for another ten and leaves feeling like a charity case. You kept your word and then charged for it in gratitude. She had only bought a cot at the price on the advert.
     - id: c
@@ -842,6 +842,6 @@
       motive: pride
       xp: 0
       text: >-
-        Meet the family at the door and insist they have it.
+        Meet the family at the door and insist they take the table.
       outcome: >-
         They are puzzled to be given their own table, and the manager is exposed in front of them. Someone takes a picture. A quiet no would have done the same good, without casting you as the benefactor.

@@ -83,7 +83,7 @@
       motive: craving
       xp: 0
       text: >-
-        Exclude the two as outliers, and declare it in a footnote.
+        Drop the two plots as outliers, and say which in the footnotes.
       outcome: >-
         The paper is accepted, and a student in Kenya spends two years trying to build on it. You would never have questioned those plots had they agreed with you. The footnote says what you did and leaves out why.
     - id: b
@@ -99,7 +99,7 @@
       motive: grief
       xp: 0
       text: >-
-        Hold off publishing until you can fund one more season.
+        Put the paper on hold and apply for another season.
       outcome: >-
         The money does not come, and the data sit on a laptop. It sounded like rigour, though forty plots had been plenty when you expected a yes. Unpublished, the idea never quite has to be over.
 
@@ -134,7 +134,7 @@
       motive: fear
       xp: 0
       text: >-
-        Ask a colleague with no stake in it to take over.
+        Hand her over to the colleague at the next desk.
       outcome: >-
         He has a target too, and she leaves insured for skiing. Your hands are clean. You doubted that you could withstand the temptation, and cared more about being out of the room than about what happened in it.
 
@@ -188,7 +188,7 @@
       motive: fear
       xp: 0
       text: >-
-        Stay up until it is settled, so you don’t sleep on a quarrel.
+        Put the kettle on and settle the whole thing before you sleep.
       outcome: >-
         By half past two you have both said things that will outlast August. An unfinished argument felt like a crack that might spread overnight. So you gave the repair to the two worst-qualified people you will be all week.
     - id: b
@@ -309,7 +309,7 @@
       motive: craving
       xp: 0
       text: >-
-        Buy a dashboard mount, so that your eyes stay near the road.
+        Mount the phone on the dashboard, where you can see the road.
       outcome: >-
         Now every message lights up in front of you, moving or stopped. It had the look of a safety measure. The one condition you set for any solution was that you should not have to miss anything.
     - id: c
@@ -449,7 +449,7 @@
       motive: fear
       xp: 0
       text: >-
-        Put a third into each, so that nobody is let down.
+        Split it today between the flat, the business and the bank.
       outcome: >-
         You own part of three things that you do not understand, and all three will want more. The relief lasts a weekend. You were chiefly trying to make the asking stop, and have spent what was meant for your bad back.
     - id: c
@@ -484,7 +484,7 @@
       motive: craving
       xp: 0
       text: >-
-        Use the audience while you have it, with one call-out a week.
+        Take on the worst of the cases they send, every Friday.
       outcome: >-
         A weekly slot needs a weekly villain. In the fifth week it is a pensioner who had permission to fell a dead ash. You told yourself it was for the birds, but the timetable was set by the numbers.
     - id: c
@@ -632,7 +632,7 @@
       motive: pride
       xp: 0
       text: >-
-        Tell the buyer courteously that the figure is now £1.3 million.
+        Ring the buyer and tell him the figure is now £1.3 million.
       outcome: >-
         Your rival’s price included a freehold yard, as the buyer knows. He withdraws. You had come to read the offer as a mark out of ten for your working life, and could not accept a lower one than the next man.
 
@@ -702,7 +702,7 @@
       motive: anger
       xp: 0
       text: >-
-        Go home, and leave her to it since she is coping so well.
+        Go home to bed, and leave the rest of the house to her.
       outcome: >-
         She finishes the house alone, and remembers that for years. You read her briskness as proof that she loved less, and punished her for it. The only other person who knows what you have lost is now hard to ring.
 
@@ -721,7 +721,7 @@
       motive: fear
       xp: 0
       text: >-
-        Let him, since it gives him a way to help.
+        Drop your hands and accept the help.
       outcome: >-
         It takes him fifteen seconds, and by next month he does your laces too. You are both being kind. His discomfort seemed more pressing than your hand, so the hand is the one that goes without.
     - id: b

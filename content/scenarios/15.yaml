@@ -468,7 +468,7 @@
       motive: fear
       xp: 0
       text: >-
-        Abstain, since you will go along with the majority anyway.
+        Abstain on the vote, and stand by the result.
       outcome: >-
         Nobody notices, and lunch is comfortable. Later you learn that a dozen others sat on their hands for the same reason. The meeting asked what its members thought, and you reported what you thought they would like.
     - id: b
@@ -608,7 +608,7 @@
       motive: anger
       xp: 0
       text: >-
-        Put it to both your parents on Sunday, so that there are no more secrets.
+        Bring the page to lunch on Sunday and ask your parents for the whole story.
       outcome: >-
         It comes out over the crumble, in front of the grandchildren. Whatever the story was, nobody can tell it now. You had one line of data and had already written the rest, with a villain in it.
     - id: b

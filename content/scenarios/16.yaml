@@ -29,7 +29,7 @@
       motive: grief
       xp: 0
       text: >-
-        Send her back to the table while you gather every piece for mending.
+        Send her back to the table, and gather the pieces for mending.
       outcome: >-
         You are on the floor with a torch for forty minutes, and the guests let themselves out. The pieces stay in a bag for years. You could not yet allow that it had happened, and she went home with the whole weight of it.
 
@@ -161,7 +161,7 @@
       motive: fear
       xp: 0
       text: >-
-        Leave it to the family, since he is bound to try her again when she does not turn up.
+        Delete a message that was never meant for you, and trust him to ring Susan again.
       outcome: >-
         He may. He also believes that she has the message, and was brought up not to pester. You think about the bench on and off until dark. An awkward call to a stranger had looked like more trouble than that.
     - id: c
@@ -336,7 +336,7 @@
       motive: pride
       xp: 0
       text: >-
-        Play it slowed down and reworked, so that it is true to the writer you are now.
+        Sit down at the piano and play it slow and reworked, the way you would write it today.
       outcome: >-
         They recognise it halfway through and try to sing, but cannot find the beat. The applause is kind. You needed them to know that you have outgrown it, although they had just given you an hour for exactly that.
     - id: c
@@ -484,7 +484,7 @@
       motive: anger
       xp: 0
       text: >-
-        Propose selling it and dividing the money, to be even-handed.
+        Propose selling the piano and splitting the money down the middle.
       outcome: >-
         It fetches less than the solicitors charge for discussing it, and goes to a stranger. You gain nothing and she loses a great deal, which was the attraction. You wanted her to know what it is to have something taken.
 
