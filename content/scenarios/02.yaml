@@ -17,14 +17,6 @@
       outcome: >-
         You deliver four things, two with errors, and she concludes that you had room. Being the lifesaver mattered more to you than giving her a true picture. Next week she brings a fifth.
     - id: b
-      kind: reason
-      motive: wisdom
-      xp: 15
-      text: >-
-        Call her back, list the other three and ask which of them should slip.
-      outcome: >-
-        She frowns and is briefly less delighted with you. Then she moves one to Tuesday. The number of hours in a week was never up to you. Making sure she chose with the facts in front of her was.
-    - id: c
       kind: emotion
       motive: anger
       xp: 0
@@ -32,6 +24,14 @@
         Tell her no, it is time people here learned to plan ahead.
       outcome: >-
         She is taken aback, since as far as she knew you had one job on. You treated an overload she could not see as a wrong she had chosen. The fourth task, it emerges, was the one that mattered.
+    - id: c
+      kind: reason
+      motive: wisdom
+      xp: 15
+      text: >-
+        Call her back, list the other three and ask which of them should slip.
+      outcome: >-
+        She frowns and is briefly less delighted with you. Then she moves one to Tuesday. The number of hours in a week was never up to you. Making sure she chose with the facts in front of her was.
 
 - id: drawer-of-envelopes
   version: 1
@@ -52,14 +52,6 @@
       outcome: >-
         You feel virtuous enough to leave the drawer shut for another fortnight, which is what the payment was for. The card was your least urgent debt. Believing the total unbearable, you paid to go on not knowing it.
     - id: b
-      kind: emotion
-      motive: pride
-      xp: 0
-      text: >-
-        Sign up for more shifts, and deal with the letters when you can answer them with money.
-      outcome: >-
-        You work yourself grey while two of the bills collect charges. Both firms would have frozen them for a phone call. You had decided that you could only face people as someone able to pay.
-    - id: c
       kind: reason
       motive: courage
       xp: 20
@@ -67,6 +59,14 @@
         Pay nothing yet. Lay all fourteen out on the table and add them up.
       outcome: >-
         It comes to £2,340, which is bad, and less than your night-time figure. Five letters are repeats and one needs a call tomorrow. A number can be taken to a free debt adviser, as a dread never could.
+    - id: c
+      kind: emotion
+      motive: pride
+      xp: 0
+      text: >-
+        Sign up for more shifts, and deal with the letters when you can answer them with money.
+      outcome: >-
+        You work yourself grey while two of the bills collect charges. Both firms would have frozen them for a phone call. You had decided that you could only face people as someone able to pay.
 
 - id: lost-shoes
   version: 1
@@ -79,14 +79,6 @@
     Recall the last time you were sharp with someone who could not easily answer back. Go and tell them which part was yours.
   options:
     - id: a
-      kind: emotion
-      motive: pride
-      xp: 0
-      text: >-
-        Explain gently why you got cross, and agree on a place where the shoes will live.
-      outcome: >-
-        He nods, and understands that he caused it. The shoe basket is a good idea for another day. You reached for a lesson because you felt a parent cannot afford to be simply in the wrong.
-    - id: b
       kind: reason
       motive: justice
       xp: 15
@@ -94,6 +86,14 @@
         Say that you made the morning late, and what you shouted was untrue.
       outcome: >-
         He says, “It was really loud,” and you agree and say sorry. He is cool with you as far as the corner. He had been carrying that sentence all day as a fact, and only you could take it back.
+    - id: b
+      kind: emotion
+      motive: pride
+      xp: 0
+      text: >-
+        Explain gently why you got cross, and agree on a place where the shoes will live.
+      outcome: >-
+        He nods, and understands that he caused it. The shoe basket is a good idea for another day. You reached for a lesson because you felt a parent cannot afford to be simply in the wrong.
     - id: c
       kind: emotion
       motive: fear
@@ -114,14 +114,6 @@
     Before you start something absorbing tonight, choose the time you will stop. When it comes, stand up first and decide afterwards.
   options:
     - id: a
-      kind: reason
-      motive: temperance
-      xp: 10
-      text: >-
-        Switch off with the cellar door still open.
-      outcome: >-
-        The itch to know is fierce for about as long as it takes to clean your teeth. The programme is built so that a comfortable place to stop never comes. Seeing that, you stopped at an uncomfortable one.
-    - id: b
       kind: emotion
       motive: craving
       xp: 0
@@ -129,7 +121,7 @@
         Watch five minutes to settle it, then go to bed with a quiet mind.
       outcome: >-
         The cellar is explained in minute nine, by which time there is a missing witness. You get to bed at half past one. You believed that feeding the wish would finish it, against three episodes of evidence.
-    - id: c
+    - id: b
       kind: emotion
       motive: anger
       xp: 0
@@ -137,6 +129,14 @@
         Cancel the subscription on the spot and be done with television.
       outcome: >-
         You lie awake calling yourself weak, and subscribe again on Saturday. The grand gesture was a punishment, handed down in a temper. All the evening required was the off button, and you still have not practised using it.
+    - id: c
+      kind: reason
+      motive: temperance
+      xp: 10
+      text: >-
+        Switch off with the cellar door still open.
+      outcome: >-
+        The itch to know is fierce for about as long as it takes to clean your teeth. The programme is built so that a comfortable place to stop never comes. Seeing that, you stopped at an uncomfortable one.
 
 - id: half-an-hour
   version: 1
@@ -157,14 +157,6 @@
       outcome: >-
         Your partner now has a bad day and your worry to look after, and half an hour becomes the evening. The tea was for you. You took a closed door as a danger that had to be dealt with.
     - id: b
-      kind: emotion
-      motive: anger
-      xp: 0
-      text: >-
-        Say through the door that a bad day is no reason to skip hello.
-      outcome: >-
-        You get a hello, and a silent dinner. They had told you the trouble, cleared you of it and named a time, which is decent going for someone worn out. You counted your spoiled moment as an offence.
-    - id: c
       kind: reason
       motive: wisdom
       xp: 15
@@ -172,6 +164,14 @@
         Turn the oven down and read the paper.
       outcome: >-
         It takes forty-five minutes and the rice suffers. Then your partner appears, rumpled and human, and asks about your day. You were given a plain account by someone with a record of honesty, and added nothing to it.
+    - id: c
+      kind: emotion
+      motive: anger
+      xp: 0
+      text: >-
+        Say through the door that a bad day is no reason to skip hello.
+      outcome: >-
+        You get a hello, and a silent dinner. They had told you the trouble, cleared you of it and named a time, which is decent going for someone worn out. You counted your spoiled moment as an offence.
 
 - id: changed-mole
   version: 1
@@ -184,14 +184,6 @@
     Book one check or appointment you have been meaning to make. Take the first slot you can actually attend.
   options:
     - id: a
-      kind: emotion
-      motive: fear
-      xp: 0
-      text: >-
-        Photograph it beside a ruler every week and see whether it really is changing.
-      outcome: >-
-        You build a careful record that you are not qualified to read. It has already changed, which was the reason to go. The method appealed because it postponed the moment when somebody might say something.
-    - id: b
       kind: reason
       motive: courage
       xp: 15
@@ -199,6 +191,14 @@
         Take Thursday and let the stocktake go on without you.
       outcome: >-
         The doctor looks for a minute and refers you on, so there is more waiting ahead. The count comes out slightly wrong. Whatever is on your shoulder was there before you asked, and now the right people know.
+    - id: b
+      kind: emotion
+      motive: fear
+      xp: 0
+      text: >-
+        Photograph it beside a ruler every week and see whether it really is changing.
+      outcome: >-
+        You build a careful record that you are not qualified to read. It has already changed, which was the reason to go. The method appealed because it postponed the moment when somebody might say something.
     - id: c
       kind: emotion
       motive: pride
@@ -219,22 +219,6 @@
     When someone gets in your way today, assume first that they have not noticed. Give them the missing fact in your ordinary voice.
   options:
     - id: a
-      kind: emotion
-      motive: fear
-      xp: 0
-      text: >-
-        Let it go, since it is only a few minutes.
-      outcome: >-
-        Two more people line up behind him, and you glare at his collar until he is served. Had you truly not minded, that would be one thing. You dreaded a small awkwardness, and six other people paid for it.
-    - id: b
-      kind: emotion
-      motive: anger
-      xp: 0
-      text: >-
-        Remark to the woman behind you that you had thought there was a queue.
-      outcome: >-
-        He hears, stiffens and stays put, since moving now would be a confession. You had convicted him of pushing in before he knew there was anything to push into, and left him no graceful way out.
-    - id: c
       kind: reason
       motive: justice
       xp: 10
@@ -242,6 +226,22 @@
         Catch his eye and point out that the line carries on round behind the cards.
       outcome: >-
         “Oh, does it?” he says, a little grumpily, and goes. The likeliest explanation was a badly placed rack. He lacked one piece of information, and you had it, so there was nothing to be indignant about.
+    - id: b
+      kind: emotion
+      motive: fear
+      xp: 0
+      text: >-
+        Let it go, since it is only a few minutes.
+      outcome: >-
+        Two more people line up behind him, and you glare at his collar until he is served. Had you truly not minded, that would be one thing. You dreaded a small awkwardness, and six other people paid for it.
+    - id: c
+      kind: emotion
+      motive: anger
+      xp: 0
+      text: >-
+        Remark to the woman behind you that you had thought there was a queue.
+      outcome: >-
+        He hears, stiffens and stays put, since moving now would be a confession. You had convicted him of pushing in before he knew there was anything to push into, and left him no graceful way out.
 
 - id: feedback-call
   version: 1
@@ -297,22 +297,6 @@
     Give ten undivided minutes to a person or animal you love, wanting nothing from them, and knowing that the time is on loan.
   options:
     - id: a
-      kind: emotion
-      motive: craving
-      xp: 0
-      text: >-
-        Find the money for the operation and give her every chance.
-      outcome: >-
-        She has nineteen more days, most of them bad. You did it out of love, mixed with the belief that you could not manage without her. The extra time was yours, and she was the one who paid for it.
-    - id: b
-      kind: emotion
-      motive: fear
-      xp: 0
-      text: >-
-        Take her home to her own bed and let nature choose the time.
-      outcome: >-
-        Nature takes six days and chooses four in the morning. It sounded like acceptance, but you were afraid of being the one who decided. Leaving her in pain was a decision too.
-    - id: c
       kind: reason
       motive: courage
       xp: 30
@@ -320,6 +304,22 @@
         Sign the form, and get down on the floor beside her while it is done.
       outcome: >-
         You cry so hard that you cannot drive, and the house is dreadful for weeks. None of that means you chose wrongly. Keeping her was no longer possible. Sparing her was, and the fifteen years remain yours.
+    - id: b
+      kind: emotion
+      motive: craving
+      xp: 0
+      text: >-
+        Find the money for the operation and give her every chance.
+      outcome: >-
+        She has nineteen more days, most of them bad. You did it out of love, mixed with the belief that you could not manage without her. The extra time was yours, and she was the one who paid for it.
+    - id: c
+      kind: emotion
+      motive: fear
+      xp: 0
+      text: >-
+        Take her home to her own bed and let nature choose the time.
+      outcome: >-
+        Nature takes six days and chooses four in the morning. It sounded like acceptance, but you were afraid of being the one who decided. Leaving her in pain was a decision too.
 
 - id: third-cancellation
   version: 1
@@ -332,14 +332,6 @@
     Think of a friend who has gone quiet. Picture their actual day, hour by hour, and suggest something that would fit inside it.
   options:
     - id: a
-      kind: reason
-      motive: justice
-      xp: 15
-      text: >-
-        Offer to come over with chips and eat them on her sofa.
-      outcome: >-
-        She says the flat is a disgrace, then says yes. You get twenty minutes of conversation, in pieces, and she falls asleep by nine. You looked at what her evenings are like and saw that only the restaurant was impossible.
-    - id: b
       kind: emotion
       motive: pride
       xp: 0
@@ -347,6 +339,14 @@
         Say that you quite understand, and leave it to her to name the next date.
       outcome: >-
         She means to, but she can barely name the day of the week. Five months pass. Your gracious message was a test, set in the belief that a friend who valued you would find a way.
+    - id: b
+      kind: reason
+      motive: justice
+      xp: 15
+      text: >-
+        Offer to come over with chips and eat them on her sofa.
+      outcome: >-
+        She says the flat is a disgrace, then says yes. You get twenty minutes of conversation, in pieces, and she falls asleep by nine. You looked at what her evenings are like and saw that only the restaurant was impossible.
     - id: c
       kind: emotion
       motive: anger
@@ -410,14 +410,6 @@
       outcome: >-
         Everyone thinks you modest as well as brilliant. “The team” is nobody in particular, so the idea stays yours. You wanted the praise enough to find a way of declining it that let you keep it.
     - id: b
-      kind: reason
-      motive: justice
-      xp: 15
-      text: >-
-        Correct the director on whose idea it was, and accept the rest.
-      outcome: >-
-        There is a slightly awkward beat, and the director writes a name down. You shine a little less. What remains is praise for running a project well, which you can enjoy completely because it is true.
-    - id: c
       kind: emotion
       motive: fear
       xp: 0
@@ -425,6 +417,14 @@
         Keep it short, and thank Amara in person tomorrow.
       outcome: >-
         She is nice about it, having already read the newsletter. The people who decide promotions still have not heard of her. You thought contradicting a director too risky, and repaid a public debt in private.
+    - id: c
+      kind: reason
+      motive: justice
+      xp: 15
+      text: >-
+        Correct the director on whose idea it was, and accept the rest.
+      outcome: >-
+        There is a slightly awkward beat, and the director writes a name down. You shine a little less. What remains is praise for running a project well, which you can enjoy completely because it is true.
 
 - id: red-light
   version: 1
@@ -453,14 +453,6 @@
       outcome: >-
         He drives well on two trips and mounts the kerb on the third. You had enough evidence already. What you were waiting for was some sign that he is still the father he used to be.
     - id: c
-      kind: reason
-      motive: courage
-      xp: 30
-      text: >-
-        Describe what you saw, end the school lifts and ask him not to drive until he is assessed.
-      outcome: >-
-        He calls it nonsense and does not ring for nine days. You offer to take him to the doctor, and to the school gate by bus. You could not make this painless. You could treat him as a man owed the truth.
-    - id: d
       kind: emotion
       motive: anger
       xp: 0
@@ -468,6 +460,14 @@
         Take his keys off the hall table as you leave.
       outcome: >-
         He has a spare set, and now a grievance to drive on. The fright had turned to temper, which told you he had forfeited an explanation. He still does not know about the red light.
+    - id: d
+      kind: reason
+      motive: courage
+      xp: 30
+      text: >-
+        Describe what you saw, end the school lifts and ask him not to drive until he is assessed.
+      outcome: >-
+        He calls it nonsense and does not ring for nine days. You offer to take him to the doctor, and to the school gate by bus. You could not make this painless. You could treat him as a man owed the truth.
 
 - id: soaring-coin
   version: 1
@@ -510,27 +510,11 @@
   tags: [health, sleep, worry]
   situation: >-
     It is ten past three, and at nine you are teaching your first class of adults. The lesson is planned, rehearsed and printed. You usually sleep well. Tonight you have worked out five times how much sleep you could still get, and the answer keeps shrinking.
-  quoteId: on-the-shortness-of-life-9-b
+  quoteId: discourses-1-1-b
   tryToday: >-
     Pick something you cannot force, such as sleep or another person’s reply. Do your part in setting it up, then stop checking on it.
   options:
     - id: a
-      kind: emotion
-      motive: fear
-      xp: 0
-      text: >-
-        Get up and put the time to use by running through the lesson.
-      outcome: >-
-        By five you have rewritten a good opening into a worse one. Nothing in the lesson needed you. You took being awake as proof that something must be unready, and went looking for it.
-    - id: b
-      kind: emotion
-      motive: craving
-      xp: 0
-      text: >-
-        Work through breathing exercises until one sends you off.
-      outcome: >-
-        After each one you check whether it has worked, which wakes you nicely. The exercises are harmless. The trouble is your conviction that you must have sleep and can make it come by effort.
-    - id: c
       kind: reason
       motive: wisdom
       xp: 20
@@ -538,6 +522,22 @@
         Turn the clock to the wall, get comfortable and plan on teaching tired.
       outcome: >-
         You may have dozed; it is hard to say. You are gritty-eyed at nine and the class goes ahead regardless. Sleep was never yours to command, and once you stopped demanding it, lying in the dark was quite bearable.
+    - id: b
+      kind: emotion
+      motive: fear
+      xp: 0
+      text: >-
+        Get up and put the time to use by running through the lesson.
+      outcome: >-
+        By five you have rewritten a good opening into a worse one. Nothing in the lesson needed you. You took being awake as proof that something must be unready, and went looking for it.
+    - id: c
+      kind: emotion
+      motive: craving
+      xp: 0
+      text: >-
+        Work through breathing exercises until one sends you off.
+      outcome: >-
+        After each one you check whether it has worked, which wakes you nicely. The exercises are harmless. The trouble is your conviction that you must have sleep and can make it come by effort.
 
 - id: silent-score
   version: 1
@@ -585,14 +585,6 @@
     When something irritates you today, look for the simplest way round it. Take that way, and tell nobody the story afterwards.
   options:
     - id: a
-      kind: reason
-      motive: wisdom
-      xp: 10
-      text: >-
-        Move to the next carriage.
-      outcome: >-
-        It takes forty seconds. A voice in your head objects that they have won, though they never knew there was a match. What you wanted was quiet, and it was available without reforming anybody.
-    - id: b
       kind: emotion
       motive: pride
       xp: 0
@@ -600,6 +592,14 @@
         Stay put and treat it as training in patience.
       outcome: >-
         You read one page eleven times while admiring your endurance and despising theirs. Patience is for what cannot be helped. You stayed because moving felt like giving way, and gave up your book to hold a seat.
+    - id: b
+      kind: reason
+      motive: wisdom
+      xp: 10
+      text: >-
+        Move to the next carriage.
+      outcome: >-
+        It takes forty seconds. A voice in your head objects that they have won, though they never knew there was a match. What you wanted was quiet, and it was available without reforming anybody.
     - id: c
       kind: emotion
       motive: anger
@@ -620,22 +620,6 @@
     Correct one small error of yours that nobody has noticed. Say what it was, without padding, to whoever relies on it.
   options:
     - id: a
-      kind: emotion
-      motive: fear
-      xp: 0
-      text: >-
-        Send the client a fresh copy tonight, marked “latest version”.
-      outcome: >-
-        The right number is now technically in their inbox, unopened, while they sign. You built yourself a defence and called it a correction, believing that being seen to err was the real danger here.
-    - id: b
-      kind: emotion
-      motive: pride
-      xp: 0
-      text: >-
-        Work through the night to find savings that would make the figure true.
-      outcome: >-
-        By dawn you have a forecast that reaches the same answer through five hopeful assumptions. You could not bear to bring a mistake without a rescue attached, so they sign on a second wrong number.
-    - id: c
       kind: reason
       motive: courage
       xp: 25
@@ -643,6 +627,22 @@
         Interrupt your manager’s evening, then the client’s, with the error.
       outcome: >-
         The signing is postponed and the client is cold. You may lose the account. The miscount was already in the past; the only thing left to settle was whether they would stake five years’ rent on it.
+    - id: b
+      kind: emotion
+      motive: fear
+      xp: 0
+      text: >-
+        Send the client a fresh copy tonight, marked “latest version”.
+      outcome: >-
+        The right number is now technically in their inbox, unopened, while they sign. You built yourself a defence and called it a correction, believing that being seen to err was the real danger here.
+    - id: c
+      kind: emotion
+      motive: pride
+      xp: 0
+      text: >-
+        Work through the night to find savings that would make the figure true.
+      outcome: >-
+        By dawn you have a forecast that reaches the same answer through five hopeful assumptions. You could not bear to bring a mistake without a rescue attached, so they sign on a second wrong number.
 
 - id: phone-in-bed
   version: 1
@@ -698,14 +698,6 @@
       outcome: >-
         By midnight you are hollowed out, and nobody under the rubble is better off. You felt that your distress was a kind of payment owed to them. It cannot be delivered, and two people nearby went short.
     - id: b
-      kind: reason
-      motive: wisdom
-      xp: 15
-      text: >-
-        Close the feed and go and chop some onions.
-      outcome: >-
-        It feels callous for a few minutes, and the pictures come back while you stir. You are still sorry for them. You did the one thing that could reach that far, and turned to the people you can feed.
-    - id: c
       kind: emotion
       motive: anger
       xp: 0
@@ -713,6 +705,14 @@
         Write a post about the officials who let those buildings go up.
       outcome: >-
         Sixty people agree, one does not, and dinner is at nine. You know almost nothing about that country’s building rules. Blame was more comfortable than helplessness, so you mistook it for doing something.
+    - id: c
+      kind: reason
+      motive: wisdom
+      xp: 15
+      text: >-
+        Close the feed and work out what is for dinner.
+      outcome: >-
+        It feels callous for a few minutes, and the pictures come back while you stir. You are still sorry for them. You did the one thing that could reach that far, and turned to the people you can feed.
 
 - id: cereal-aisle
   version: 1
@@ -725,22 +725,6 @@
     Contact someone who has had bad news. Two plain sentences will do, and neither needs to make anything better.
   options:
     - id: a
-      kind: emotion
-      motive: fear
-      xp: 0
-      text: >-
-        Let her shop in peace, and write her a proper letter at the weekend.
-      outcome: >-
-        She looks up in time to see your trolley turn. The letter proves hard to begin. You told yourself it was her privacy you were guarding, when what frightened you was standing there with nothing to say.
-    - id: b
-      kind: emotion
-      motive: craving
-      xp: 0
-      text: >-
-        Go over and cheer her up with the news from the street.
-      outcome: >-
-        She smiles politely through the saga of the parking permits, and he goes unmentioned. You needed her to brighten so that you could feel you had helped. She goes home tired from obliging you.
-    - id: c
       kind: reason
       motive: courage
       xp: 20
@@ -748,6 +732,22 @@
         Walk up and say you are sorry about Tom, and have no idea what to say.
       outcome: >-
         She cries, by the cornflakes, and you stand there while people steer round. Then she says he always chose the cereal. You had no power to console her, and none was needed in order to keep her company.
+    - id: b
+      kind: emotion
+      motive: fear
+      xp: 0
+      text: >-
+        Let her shop in peace, and write her a proper letter at the weekend.
+      outcome: >-
+        She looks up in time to see your trolley turn. The letter proves hard to begin. You told yourself it was her privacy you were guarding, when what frightened you was standing there with nothing to say.
+    - id: c
+      kind: emotion
+      motive: craving
+      xp: 0
+      text: >-
+        Go over and cheer her up with the news from the street.
+      outcome: >-
+        She smiles politely through the saga of the parking permits, and he goes unmentioned. You needed her to brighten so that you could feel you had helped. She goes home tired from obliging you.
 
 - id: promised-saturday
   version: 1
@@ -755,7 +755,7 @@
   tags: [friends, promise, temptation]
   situation: >-
     A month ago you promised to help a friend move out after his divorce. He has hired a van, must be gone by Saturday night, and said he could not face it with strangers. On Thursday your cousin offers you a ticket for Saturday’s cup final. Your team has never been there before.
-  quoteId: meditations-3-7
+  quoteId: discourses-2-9
   tryToday: >-
     Look over what you have promised this week. Do the least appealing item as willingly as you agreed to it.
   options:
@@ -811,14 +811,6 @@
       outcome: >-
         She changes course, confuses the customer and checks everything with you for the rest of the week. You saw a difference from your method and took it for a fault. She has learned that you are always watching.
     - id: b
-      kind: emotion
-      motive: fear
-      xp: 0
-      text: >-
-        Stay out of it, but follow the thread each evening.
-      outcome: >-
-        Nothing goes wrong, and you are there to see it not go wrong every night from the hotel bathroom. You believe your attention is what holds the place up. Your family gets what is left of it.
-    - id: c
       kind: reason
       motive: temperance
       xp: 15
@@ -826,6 +818,14 @@
         Sign out of your email and let the order arrive a day later.
       outcome: >-
         The faster way nags at you until you are in the water. The order arrives when she said it would. You handed over the job, which included the right to do it her way, and nothing here called for taking it back.
+    - id: c
+      kind: emotion
+      motive: fear
+      xp: 0
+      text: >-
+        Stay out of it, but follow the thread each evening.
+      outcome: >-
+        Nothing goes wrong, and you are there to see it not go wrong every night from the hotel bathroom. You believe your attention is what holds the place up. Your family gets what is left of it.
 
 - id: head-of-department
   version: 1

@@ -4,7 +4,7 @@
   tags: [online, scam, urgency]
   situation: >-
     A message arrives from an unknown number. It is your son, it says, on a borrowed phone. His rent has bounced and the landlord wants £850 within the hour, paid to the account below. He cannot talk just now. He has been short of money lately, and it does sound like him.
-  quoteId: on-anger-2-22
+  quoteId: discourses-3-12
   tryToday: >-
     When anything today insists that you act at once, take five minutes and check it by a route that you chose yourself.
   options:
@@ -44,14 +44,6 @@
     Name three things you own that will certainly wear out. Say of each, “That will need replacing,” and notice that it is no outrage.
   options:
     - id: a
-      kind: reason
-      motive: wisdom
-      xp: 10
-      text: >-
-        Empty most of the fund and have it fitted.
-      outcome: >-
-        The balance looks naked, and the radiators tick. Boilers die; you foresaw something of the kind three years ago, which is why this is a dull week with a bill in it. In December you start saving again.
-    - id: b
       kind: emotion
       motive: fear
       xp: 0
@@ -59,6 +51,14 @@
         Take the fitter’s credit plan and keep your cushion for a real emergency.
       outcome: >-
         You pay £900 in interest to go on looking at the same figure. The number itself had come to mean safety, so that using it for its purpose felt like danger.
+    - id: b
+      kind: reason
+      motive: wisdom
+      xp: 10
+      text: >-
+        Empty most of the fund and have it fitted.
+      outcome: >-
+        The balance looks naked, and the radiators tick. Boilers die; you foresaw something of the kind three years ago, which is why this is a dull week with a bill in it. In December you start saving again.
     - id: c
       kind: emotion
       motive: pride
@@ -95,14 +95,6 @@
       outcome: >-
         She orders the food. The same conversation takes place three weeks later, with a full freezer behind it. You treated her disappointment as something that might go away if it were left.
     - id: c
-      kind: emotion
-      motive: anger
-      xp: 0
-      text: >-
-        Tell her that she really must stop assuming.
-      outcome: >-
-        She is wounded and the call ends badly. She assumed because you had said nothing since July. Finding a fault in her was quicker than feeling your own, and now there are two things to mend.
-    - id: d
       kind: reason
       motive: courage
       xp: 20
@@ -110,6 +102,14 @@
         Tell her you are not coming this year, and should have said in July.
       outcome: >-
         “Oh,” she says, and the pause is as bad as you expected. You fix a weekend in January. She is entitled to be disappointed, and you can bear it without undoing a promise or hunting for an excuse.
+    - id: d
+      kind: emotion
+      motive: anger
+      xp: 0
+      text: >-
+        Tell her that she really must stop assuming.
+      outcome: >-
+        She is wounded and the call ends badly. She assumed because you had said nothing since July. Finding a fault in her was quicker than feeling your own, and now there are two things to mend.
 
 - id: scraped-door
   version: 1
@@ -130,14 +130,6 @@
       outcome: >-
         The photograph is for a trial that takes place only in your head, where you win nightly. Their parking made it harder, and you still did the steering. You enlarged their small fault until it covered yours.
     - id: b
-      kind: reason
-      motive: justice
-      xp: 25
-      text: >-
-        Put your name and number under the wiper before you drive off.
-      outcome: >-
-        The owner rings at seven and is not especially nice. It takes three months to pay off. Someone was going to bear the cost of that door, and the only question was whether it would be the person who dented it.
-    - id: c
       kind: emotion
       motive: fear
       xp: 0
@@ -145,6 +137,14 @@
         Wait ten minutes to own up in person, and go if nobody comes.
       outcome: >-
         Nobody comes, as you had been praying. You let chance make the decision so that you could say you tried. The bill looked like a greater harm than passing it to a stranger, and you park elsewhere from now on.
+    - id: c
+      kind: reason
+      motive: justice
+      xp: 25
+      text: >-
+        Put your name and number under the wiper before you drive off.
+      outcome: >-
+        The owner rings at seven and is not especially nice. It takes three months to pay off. Someone was going to bear the cost of that door, and the only question was whether it would be the person who dented it.
 
 - id: morning-after-graduation
   version: 1
@@ -222,19 +222,11 @@
   tags: [love, jealousy, trust]
   situation: >-
     Your girlfriend is in the shower when her phone lights up: “Sam: great to see you today!” You know her passcode. Your last partner cheated, and you found out in just this way. In two years, this one has never given you cause for doubt. The water is still running.
-  quoteId: letters-3-3
+  quoteId: on-anger-2-24
   tryToday: >-
     When a suspicion comes today, ask whether it belongs to this person or to somebody earlier. Hold each to their own record.
   options:
     - id: a
-      kind: emotion
-      motive: fear
-      xp: 0
-      text: >-
-        Take one look, so you can put it out of your mind for good.
-      outcome: >-
-        Sam is a former colleague with a new baby. The relief lasts nine days, until another name appears. You have taught yourself that calm comes from checking, and now you are the one with something to hide.
-    - id: b
       kind: reason
       motive: temperance
       xp: 25
@@ -242,6 +234,14 @@
         Leave the phone where it is and get on with dinner.
       outcome: >-
         Your heart thuds through the chopping. The jolt is an old injury and no fault of yours, and some day soon you may tell her about it. For tonight you went by the evidence, which is two honest years.
+    - id: b
+      kind: emotion
+      motive: fear
+      xp: 0
+      text: >-
+        Take one look, so you can put it out of your mind for good.
+      outcome: >-
+        Sam is a former colleague with a new baby. The relief lasts nine days, until another name appears. You have taught yourself that calm comes from checking, and now you are the one with something to hide.
     - id: c
       kind: emotion
       motive: pride
@@ -270,14 +270,6 @@
       outcome: >-
         There is a roundabout on that route too. It felt like determination, but nothing had changed except the date. You wanted the licence so urgently that you bought another ticket in place of the missing skill.
     - id: b
-      kind: emotion
-      motive: anger
-      xp: 0
-      text: >-
-        Move to a test centre with a fairer pass rate.
-      outcome: >-
-        You spend two months learning new streets, and meet a fourth examiner with the same opinion. Three strangers had agreed on one precise point. You heard that as bad treatment, when it was nearly a set of instructions.
-    - id: c
       kind: reason
       motive: wisdom
       xp: 15
@@ -285,6 +277,14 @@
         Put off rebooking, and spend six lessons circling the ring road.
       outcome: >-
         The first two lessons are miserable and the fifth is boring, which is progress. No one can promise you the next test. You read the sheets as a description of one gap, and went where the gap was.
+    - id: c
+      kind: emotion
+      motive: anger
+      xp: 0
+      text: >-
+        Move to a test centre with a fairer pass rate.
+      outcome: >-
+        You spend two months learning new streets, and meet a fourth examiner with the same opinion. Three strangers had agreed on one precise point. You heard that as bad treatment, when it was nearly a set of instructions.
     - id: d
       kind: emotion
       motive: grief
@@ -305,14 +305,6 @@
     Before one decision today, list who else will bear its effects. Count each of them as you count yourself.
   options:
     - id: a
-      kind: emotion
-      motive: pride
-      xp: 0
-      text: >-
-        Dose yourself up and honour your commitment to the choir.
-      outcome: >-
-        You get through the eight bars, and spend the next fortnight anxiously counting absences. It felt like duty. The choir had another tenor, though, and what could not be replaced was your being the one who sang.
-    - id: b
       kind: reason
       motive: justice
       xp: 20
@@ -320,6 +312,14 @@
         Hand over the solo by phone this morning and spend the evening in bed.
       outcome: >-
         At half past seven you know exactly which bar they are on, and you feel thoroughly sorry for yourself. He sings it well. You joined in order to do something good with those people, and today that meant staying away.
+    - id: b
+      kind: emotion
+      motive: pride
+      xp: 0
+      text: >-
+        Dose yourself up and honour your commitment to the choir.
+      outcome: >-
+        You get through the eight bars, and spend the next fortnight anxiously counting absences. It felt like duty. The choir had another tenor, though, and what could not be replaced was your being the one who sang.
     - id: c
       kind: emotion
       motive: craving
@@ -340,14 +340,6 @@
     Speak of every absent person today as you would if they were sitting at the next table.
   options:
     - id: a
-      kind: emotion
-      motive: fear
-      xp: 0
-      text: >-
-        Take no part, and steer the talk round to something else.
-      outcome: >-
-        The subject changes and the story stands, now with the treasurer’s silent endorsement. You kept your own hands clean. Your place at the table seemed too fragile to bear one fact, so Dev pays twice.
-    - id: b
       kind: reason
       motive: justice
       xp: 20
@@ -355,6 +347,14 @@
         Mention that Dev was the first to pay.
       outcome: >-
         There is a short, flat silence, and someone says, “Well, it felt like he didn’t.” The fun goes out of it, a little at your expense. You were the one person there who knew, which made it your job.
+    - id: b
+      kind: emotion
+      motive: fear
+      xp: 0
+      text: >-
+        Take no part, and steer the talk round to something else.
+      outcome: >-
+        The subject changes and the story stands, now with the treasurer’s silent endorsement. You kept your own hands clean. Your place at the table seemed too fragile to bear one fact, so Dev pays twice.
     - id: c
       kind: emotion
       motive: craving
@@ -370,27 +370,11 @@
   tags: [work, redundancy, uncertainty]
   situation: >-
     The insurer you work for will close one of its three claims offices. The choice is being made abroad, on the cost of the buildings, and will be announced in six weeks. Nobody in your office has any say. You have a mortgage, and a CV last touched nine years ago.
-  quoteId: letters-24-12-b
+  quoteId: discourses-1-1
   tryToday: >-
     Take one outcome you are waiting on. Do the single thing that would help if it went badly, then return to your day.
   options:
     - id: a
-      kind: emotion
-      motive: fear
-      xp: 0
-      text: >-
-        Come in early, stay late and make your figures the best on the floor.
-      outcome: >-
-        You are worn out by the announcement, which turns on rent, as they said it would. Effort felt safer than admitting you had no say. It used up the very evenings in which you could have prepared.
-    - id: b
-      kind: emotion
-      motive: pride
-      xp: 0
-      text: >-
-        Put it out of your mind, since it is outside your control.
-      outcome: >-
-        You are admired for your calm. The decision is indeed beyond you, but the CV and the mortgage were not. You liked being above the worry so much that you skipped the part that was yours.
-    - id: c
       kind: reason
       motive: wisdom
       xp: 20
@@ -398,6 +382,22 @@
         Work your usual hours and give Sunday mornings to job-hunting.
       outcome: >-
         By the sixth week you have a decent CV, one interview and a fair idea how long your savings would last. You still feel sick on the day. You sorted the matter into their part and yours, and did yours.
+    - id: b
+      kind: emotion
+      motive: fear
+      xp: 0
+      text: >-
+        Come in early, stay late and make your figures the best on the floor.
+      outcome: >-
+        You are worn out by the announcement, which turns on rent, as they said it would. Effort felt safer than admitting you had no say. It used up the very evenings in which you could have prepared.
+    - id: c
+      kind: emotion
+      motive: pride
+      xp: 0
+      text: >-
+        Put it out of your mind, since it is outside your control.
+      outcome: >-
+        You are admired for your calm. The decision is indeed beyond you, but the CV and the mortgage were not. You liked being above the worry so much that you skipped the part that was yours.
     - id: d
       kind: emotion
       motive: craving
@@ -469,14 +469,6 @@
       outcome: >-
         It feels like independence. But someone who did not care about the count would have had no need to hide it. You accepted the verdict and merely left the court.
     - id: c
-      kind: reason
-      motive: wisdom
-      xp: 10
-      text: >-
-        Leave the post up and put the quilt on your bed.
-      outcome: >-
-        It ends on five likes. It is also warm, and the blue is just what you hoped. You examined it for eight months and found it good, and nothing has been learned about it since noon.
-    - id: d
       kind: emotion
       motive: envy
       xp: 0
@@ -484,6 +476,14 @@
         Study the cushion to see what she is doing that you are not.
       outcome: >-
         You conclude that it is rather ordinary and she has a lot of friends. Your next project is chosen to photograph well. Her four hundred seemed to have been taken out of your share.
+    - id: d
+      kind: reason
+      motive: wisdom
+      xp: 10
+      text: >-
+        Leave the post up and put the quilt on your bed.
+      outcome: >-
+        It ends on five likes. It is also warm, and the blue is just what you hoped. You examined it for eight months and found it good, and nothing has been learned about it since noon.
 
 - id: night-flight
   version: 1
@@ -504,14 +504,6 @@
       outcome: >-
         They say they are sorry, and the father hears, as you half intended. You knew there was no seat and no remedy. You felt that so much discomfort must be lodged with somebody as a complaint.
     - id: b
-      kind: emotion
-      motive: pride
-      xp: 0
-      text: >-
-        Lean over and tell him what always worked with yours.
-      outcome: >-
-        He tried that over Greenland, but tries it again to be civil, with an audience. You assumed that a problem still going on must lack a competent person. She screams on.
-    - id: c
       kind: reason
       motive: wisdom
       xp: 15
@@ -519,6 +511,14 @@
         Give him a nod, put in your earphones and write off the night’s sleep.
       outcome: >-
         You watch two films and land feeling like a dishcloth. Yet the hours went easier once you stopped waiting for each scream to be the last. Nobody was wronging you, and there was nothing left to try.
+    - id: c
+      kind: emotion
+      motive: pride
+      xp: 0
+      text: >-
+        Lean over and tell him what always worked with yours.
+      outcome: >-
+        He tried that over Greenland, but tries it again to be civil, with an audience. You assumed that a problem still going on must lack a competent person. She screams on.
 
 - id: wedding-cake
   version: 1
@@ -539,14 +539,6 @@
       outcome: >-
         She peers at it, and has to spend her visit reassuring you. You got the criticism in first in case anyone else was about to. She crossed a room to give you something and was told it was mistaken.
     - id: b
-      kind: reason
-      motive: temperance
-      xp: 10
-      text: >-
-        Say that you are very pleased with it too.
-      outcome: >-
-        She beams, and tells you about her own cake in 1961. The pleasure is real, and you have it without needing any more. You made a good thing, and agreeing with a true remark is no kind of boast.
-    - id: c
       kind: emotion
       motive: pride
       xp: 0
@@ -554,6 +546,14 @@
         Say it was nothing, and turn the talk to the bride.
       outcome: >-
         It passes for modesty, while hinting that you can do such things without trying. Four days were not nothing. You would sooner seem effortless than be seen to have cared, and she feels a little silly.
+    - id: c
+      kind: reason
+      motive: temperance
+      xp: 10
+      text: >-
+        Say that you are very pleased with it too.
+      outcome: >-
+        She beams, and tells you about her own cake in 1961. The pleasure is real, and you have it without needing any more. You made a good thing, and agreeing with a true remark is no kind of boast.
 
 - id: sunday-overhaul
   version: 1
@@ -566,14 +566,6 @@
     Choose one change so small that you could do it on your worst day. Do it today, and add nothing to it.
   options:
     - id: a
-      kind: reason
-      motive: wisdom
-      xp: 15
-      text: >-
-        Cross out everything except a ten-minute walk after lunch.
-      outcome: >-
-        It is so unexciting that you hardly feel reformed at all. Five weeks later you are still doing it. You took the old lists as evidence of what you can carry, and gave up the thrill of being new by Tuesday.
-    - id: b
       kind: emotion
       motive: pride
       xp: 0
@@ -581,7 +573,7 @@
         Tell your friends about the list so that you cannot back out.
       outcome: >-
         By Thursday you are short of sleep and avoiding your friends. You believed that the earlier plans failed for want of pressure, since the alternative was admitting that you change at an ordinary human speed.
-    - id: c
+    - id: b
       kind: emotion
       motive: grief
       xp: 0
@@ -589,6 +581,14 @@
         Tear out the page and make peace with who you are.
       outcome: >-
         The peace lasts until about the next Sunday. Three failures showed only that six changes at once are too many. You read them as showing that none is possible, and called your discouragement acceptance.
+    - id: c
+      kind: reason
+      motive: wisdom
+      xp: 15
+      text: >-
+        Cross out everything except a ten-minute walk after lunch.
+      outcome: >-
+        It is so unexciting that you hardly feel reformed at all. Five weeks later you are still doing it. You took the old lists as evidence of what you can carry, and gave up the thrill of being new by Tuesday.
 
 - id: midnight-miss-you
   version: 1
@@ -601,6 +601,14 @@
     Think of one door you keep ajar that only lets in a draught. Write down what has actually come through it so far.
   options:
     - id: a
+      kind: reason
+      motive: temperance
+      xp: 25
+      text: >-
+        Thank him for being honest, say no and mute the thread.
+      outcome: >-
+        You miss him violently for three days. That is no sign of a mistake. You asked the one question that mattered, he answered it honestly, and you paid him and yourself the respect of believing it.
+    - id: b
       kind: emotion
       motive: craving
       xp: 0
@@ -608,7 +616,7 @@
         Meet him once, in daylight, to get some proper closure.
       outcome: >-
         He is lovely, as he always was, and closure takes until March. He had told you the truth in two words. You wanted him enough to believe that your being there would change the answer.
-    - id: b
+    - id: c
       kind: emotion
       motive: anger
       xp: 0
@@ -616,14 +624,6 @@
         Set out for him exactly what the last seven months were like.
       outcome: >-
         You write until two, and he replies so tenderly that you write again. You believed you could not be free until he understood the damage. That leaves your freedom waiting on him.
-    - id: c
-      kind: reason
-      motive: temperance
-      xp: 25
-      text: >-
-        Say no, wish him well and mute the thread.
-      outcome: >-
-        You miss him violently for three days. That is no sign of a mistake. You asked the one question that mattered, he answered it honestly, and you paid him and yourself the respect of believing it.
 
 - id: homework-on-table
   version: 1
@@ -666,19 +666,11 @@
   tags: [money, honesty, windfall]
   situation: >-
     You returned a £240 coat to a small online shop, which took five weeks and three emails to pay you back. This morning you see that the refund has arrived twice. Their bookkeeping is plainly chaotic, and they are unlikely ever to notice. Your car insurance is due on Friday.
-  quoteId: meditations-12-17
+  quoteId: enchiridion-33
   tryToday: >-
     Return one thing that has drifted into your keeping: a book, a dish, a few pounds, a bit of credit.
   options:
     - id: a
-      kind: emotion
-      motive: anger
-      xp: 0
-      text: >-
-        Count it as fair payment for five weeks of chasing.
-      outcome: >-
-        Three emails have been priced at eighty pounds each, by a judge with an interest in the case. They were slow, and you let that persuade you that ordinary honesty no longer applied to them.
-    - id: b
       kind: reason
       motive: justice
       xp: 15
@@ -686,6 +678,14 @@
         Write a fourth email, to ask where to send the money.
       outcome: >-
         They take nine days to answer and forget to thank you. The insurance comes out of your own pocket, as it was always going to. Whose money it was did not depend on their deserving it or noticing.
+    - id: b
+      kind: emotion
+      motive: anger
+      xp: 0
+      text: >-
+        Count it as fair payment for five weeks of chasing.
+      outcome: >-
+        Three emails have been priced at eighty pounds each, by a judge with an interest in the case. They were slow, and you let that persuade you that ordinary honesty no longer applied to them.
     - id: c
       kind: emotion
       motive: craving
@@ -701,7 +701,7 @@
   tags: [health, injury, patience]
   situation: >-
     The physiotherapist said six weeks without running, and warned that the knee would feel fine at about week four, well before it was. It is week four. The knee feels fine. It is the first bright morning of spring, and your running club is gathering at the end of your road.
-  quoteId: letters-16-1
+  quoteId: discourses-1-15
   tryToday: >-
     Pick one dull thing you are doing for a distant benefit. Do today’s portion exactly as prescribed, with nothing added.
   options:
@@ -714,14 +714,6 @@
       outcome: >-
         There is no twinge until evening, when the knee swells. The test you set was the very one she had told you would mislead. You wanted the morning so much that feeling ready passed for being ready.
     - id: b
-      kind: emotion
-      motive: pride
-      xp: 0
-      text: >-
-        Stay in, and double the exercises to finish sooner.
-      outcome: >-
-        By Thursday the knee is sore from the cure. You assumed that six weeks was the figure for ordinary people, and that effort could bargain it down. Tissue does not know how disciplined you are.
-    - id: c
       kind: reason
       motive: temperance
       xp: 15
@@ -729,6 +721,14 @@
         Wave them off and do the same three sets of leg raises as yesterday.
       outcome: >-
         It is extremely boring, and you can hear them laughing down the hill. She predicted this exact morning, which is a reason to trust the rest of what she said. You would like to be running at seventy.
+    - id: c
+      kind: emotion
+      motive: pride
+      xp: 0
+      text: >-
+        Stay in, and double the exercises to finish sooner.
+      outcome: >-
+        By Thursday the knee is sore from the cure. You assumed that six weeks was the figure for ordinary people, and that effort could bargain it down. Tissue does not know how disciplined you are.
 
 - id: eight-month-reply
   version: 1
@@ -780,18 +780,10 @@
       motive: fear
       xp: 0
       text: >-
-        Ask a couple of people who were there how bad it was.
+        Ring a couple of people who were there and ask how bad it was.
       outcome: >-
         They say they hardly noticed, which you put down to kindness, so you ask a third. Now they do remember it. You are treating their opinion as a danger that must be measured exactly.
     - id: b
-      kind: emotion
-      motive: pride
-      xp: 0
-      text: >-
-        Volunteer for the next speech, to show what you can really do.
-      outcome: >-
-        You prepare for weeks as if for an appeal hearing, before a room that has forgotten the trial. Speaking again is fine. Doing it to wipe a record keeps you believing that there is one.
-    - id: c
       kind: reason
       motive: wisdom
       xp: 20
@@ -799,6 +791,14 @@
         Let it play when it comes, and go on washing up.
       outcome: >-
         You wince again tomorrow, and a bit less on Friday. The one useful thing in the memory has already been taken out. The rest is twenty seconds that are over, and you have stopped giving them work to do.
+    - id: c
+      kind: emotion
+      motive: pride
+      xp: 0
+      text: >-
+        Volunteer for the next speech, to show what you can really do.
+      outcome: >-
+        You prepare for weeks as if for an appeal hearing, before a room that has forgotten the trial. Speaking again is fine. Doing it to wipe a record keeps you believing that there is one.
     - id: d
       kind: emotion
       motive: grief
@@ -827,14 +827,6 @@
       outcome: >-
         You are told that you held up wonderfully. The story about the bicycle, the reason you wanted to speak, stays in your pocket. You took dry eyes to be the task, and the task was to say who he was.
     - id: b
-      kind: reason
-      motive: courage
-      xp: 25
-      text: >-
-        Take a breath and read the whole thing, crying where you have to.
-      outcome: >-
-        It takes twice as long, and some of it cannot be heard at the back. Your mother nods all the way through. Tears come without anyone’s permission and are no failing. Going on was the part you could choose.
-    - id: c
       kind: emotion
       motive: fear
       xp: 0
@@ -842,6 +834,14 @@
         Nod to the celebrant and go back to sit with your mother.
       outcome: >-
         It is read nicely, by someone who never met him. For a person who did not wish to speak, that would be a good choice. You did wish to, and gave it up believing that being seen to weep would be a disgrace.
+    - id: c
+      kind: reason
+      motive: courage
+      xp: 25
+      text: >-
+        Take a breath and read the whole thing, crying where you have to.
+      outcome: >-
+        It takes twice as long, and some of it cannot be heard at the back. Your mother nods all the way through. Tears come without anyone’s permission and are no failing. Going on was the part you could choose.
 
 - id: new-hire-pay
   version: 1
@@ -854,14 +854,6 @@
     Put one thing you want into a single sentence with a number or a date in it. Send it to the person who can say yes.
   options:
     - id: a
-      kind: reason
-      motive: courage
-      xp: 20
-      text: >-
-        Send your manager a figure, with the going rate and a page on what you have done.
-      outcome: >-
-        You get two-thirds of it and a promise, after a very uncomfortable meeting. The answer was always theirs to give. Stating what the work is worth was your part, and you had left it undone for five years.
-    - id: b
       kind: emotion
       motive: pride
       xp: 0
@@ -869,7 +861,7 @@
         Keep your standards high and trust good work to be noticed.
       outcome: >-
         It is noticed, and considered excellent value. You hold that having to ask would cheapen the reward, so the gap widens by another year and you grow a little colder to everyone.
-    - id: c
+    - id: b
       kind: emotion
       motive: envy
       xp: 0
@@ -877,7 +869,7 @@
         Point out to your manager that she is paid more and knows less.
       outcome: >-
         The meeting is all about her, and she is sorry she ever told you. You come away with nothing. Her salary had become the injury, to the point where a cut in hers would have half satisfied you.
-    - id: d
+    - id: c
       kind: emotion
       motive: anger
       xp: 0
@@ -885,3 +877,11 @@
         Work exactly to your job description from now on.
       outcome: >-
         Friday passes. Your manager notices only that you have gone off the boil. You are punishing the firm for refusing a request that it never received, and making your own days duller to do it.
+    - id: d
+      kind: reason
+      motive: courage
+      xp: 20
+      text: >-
+        Send your manager a figure, with the going rate and a page on what you have done.
+      outcome: >-
+        You get two-thirds of it and a promise, after a very uncomfortable meeting. The answer was always theirs to give. Stating what the work is worth was your part, and you had left it undone for five years.

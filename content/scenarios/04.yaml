@@ -17,14 +17,6 @@
       outcome: >-
         You get very good at not flinching, and the next pan is hot. Endurance is a virtue when it serves something or cannot be avoided. You stayed because you thought that leaving would prove him right.
     - id: b
-      kind: reason
-      motive: courage
-      xp: 25
-      text: >-
-        Take the other job, and put tonight in writing before you go.
-      outcome: >-
-        Some people say you could not take the heat, and your CV is a shade less grand. The account is there for an inspector or the next cook. You could not change him, and nothing obliged you to stand within range.
-    - id: c
       kind: emotion
       motive: craving
       xp: 0
@@ -32,6 +24,14 @@
         Go back to the owner and make her see how serious it is.
       outcome: >-
         She says he is under a lot of pressure and she will have a word. It is her third identical answer. You want the famous kitchen without the man, and keep treating that as one of the choices.
+    - id: c
+      kind: reason
+      motive: courage
+      xp: 25
+      text: >-
+        Take the other job, and put tonight in writing before you go.
+      outcome: >-
+        Some people say you could not take the heat, and your CV is a shade less grand. The account is there for an inspector or the next cook. You could not change him, and nothing obliged you to stand within range.
 
 - id: six-hours-silent
   version: 1
@@ -44,14 +44,6 @@
     After you send a message that matters, put the phone in another room for an hour and do something with both hands.
   options:
     - id: a
-      kind: reason
-      motive: wisdom
-      xp: 10
-      text: >-
-        Go to five-a-side as usual and leave the message as it is.
-      outcome: >-
-        You check the phone at half-time, being human. She may answer at ten, or cool off by next week, and neither is in your gift. You made a clear invitation. The next move is hers, and she is at work.
-    - id: b
       kind: emotion
       motive: fear
       xp: 0
@@ -59,6 +51,14 @@
         Add a light line saying no pressure if she is busy.
       outcome: >-
         She comes off shift to two messages, the second apologising for the first. No great harm is done, except that you now have two to reread. You took six hours of surgery for a sign that needed managing.
+    - id: b
+      kind: reason
+      motive: wisdom
+      xp: 10
+      text: >-
+        Set off for five-a-side as usual, leaving your message as it is.
+      outcome: >-
+        You check the phone at half-time, being human. She may answer at ten, or cool off by next week, and neither is in your gift. You made a clear invitation. The next move is hers, and she is at work.
     - id: c
       kind: emotion
       motive: pride
@@ -74,7 +74,7 @@
   tags: [money, pension, markets]
   situation: >-
     Markets have fallen for four weeks, and your pension is down by more than you earned last year. You are forty-one. It is spread widely, under a plan you chose knowing that there would be several falls like this before you retired. Nothing in your own life has changed. The headlines say worse is coming.
-  quoteId: letters-107-8
+  quoteId: discourses-2-5-b
   tryToday: >-
     Recall one decision you made carefully. Before you reopen it, write down what new fact, apart from a feeling, has arrived since.
   options:
@@ -114,22 +114,6 @@
     Let one wrong opinion go by today where nobody is harmed by it. Give the attention to someone who would enjoy it.
   options:
     - id: a
-      kind: emotion
-      motive: anger
-      xp: 0
-      text: >-
-        Give him the figures once, calmly, and leave it there.
-      outcome: >-
-        He does not leave it there, and then neither can you. The cake comes in to silence. You knew from six attempts that there is no such thing as once, but it seemed intolerable that he should go unanswered.
-    - id: b
-      kind: emotion
-      motive: pride
-      xp: 0
-      text: >-
-        Say that for Gran’s sake you are not going to rise to it.
-      outcome: >-
-        You have risen to it, from a higher step. He asks what that is supposed to mean, and Gran puts down her spoon. You wanted to keep the peace and also be seen to have won.
-    - id: c
       kind: reason
       motive: temperance
       xp: 15
@@ -137,6 +121,22 @@
         Pass him the bread and ask Gran about her first job.
       outcome: >-
         He tries twice more, and may go home believing you had no answer. You learn that she was sacked from a cinema for watching the films. The figures are as true unspoken, and this lunch will not come again.
+    - id: b
+      kind: emotion
+      motive: anger
+      xp: 0
+      text: >-
+        Give him the figures once, calmly, and leave it there.
+      outcome: >-
+        He does not leave it there, and then neither can you. The cake comes in to silence. You knew from six attempts that there is no such thing as once, but it seemed intolerable that he should go unanswered.
+    - id: c
+      kind: emotion
+      motive: pride
+      xp: 0
+      text: >-
+        Say that for Gran’s sake you are not going to rise to it.
+      outcome: >-
+        You have risen to it, from a higher step. He asks what that is supposed to mean, and Gran puts down her spoon. You wanted to keep the peace and also be seen to have won.
 
 - id: man-on-pavement
   version: 1
@@ -149,22 +149,6 @@
     Once today, be the first to move: pick it up, hold it open, or ask whether they are all right.
   options:
     - id: a
-      kind: emotion
-      motive: fear
-      xp: 0
-      text: >-
-        Mention him to the security guard in the next shop.
-      outcome: >-
-        The guard says he cannot leave the door, and you are already walking. You think about it through the whole eye test. You were afraid of getting involved, and settled for having told somebody.
-    - id: b
-      kind: emotion
-      motive: grief
-      xp: 0
-      text: >-
-        Leave a hot tea and your scarf beside him without waking him.
-      outcome: >-
-        The tea goes cold by his hand. Your pity was real, and it had already filed him as a sad case beyond anyone’s help. You never found out whether he could be woken, which was the one thing that mattered.
-    - id: c
       kind: reason
       motive: justice
       xp: 20
@@ -172,6 +156,22 @@
         Stop and try to rouse him, ready to ring for an ambulance.
       outcome: >-
         He barely stirs, so you ring. As soon as you crouch, three other people stop. You miss the appointment and never learn how it ended. The crowd knew no more than you did; each of them was going by the rest.
+    - id: b
+      kind: emotion
+      motive: fear
+      xp: 0
+      text: >-
+        Mention him to the security guard in the next shop.
+      outcome: >-
+        The guard says he cannot leave the door, and you are already walking. You think about it through the whole eye test. You were afraid of getting involved, and settled for having told somebody.
+    - id: c
+      kind: emotion
+      motive: grief
+      xp: 0
+      text: >-
+        Leave a hot tea and your scarf beside him without waking him.
+      outcome: >-
+        The tea goes cold by his hand. Your pity was real, and it had already filed him as a sad case beyond anyone’s help. You never found out whether he could be woken, which was the one thing that mattered.
 
 - id: missed-penalty
   version: 1
@@ -184,14 +184,6 @@
     If embarrassment is keeping you from some group or person, turn up or get in touch today, with no speech prepared.
   options:
     - id: a
-      kind: reason
-      motive: courage
-      xp: 20
-      text: >-
-        Go in and take your usual seat.
-      outcome: >-
-        The first five minutes are horrible. Then someone asks you to pass the naan and adds, “Keep it low,” and you nearly laugh. They lost too, and wanted to do it together. Your place never hung on one kick.
-    - id: b
       kind: emotion
       motive: grief
       xp: 0
@@ -199,6 +191,14 @@
         Send your love and let them have their evening without you.
       outcome: >-
         They spend much of it worrying about you, and the goalkeeper leaves without her goodbye. You were sure that the sight of you would pain them. You had lost a match, and went on to take away a teammate.
+    - id: b
+      kind: reason
+      motive: courage
+      xp: 20
+      text: >-
+        Join them, and take your usual seat.
+      outcome: >-
+        The first five minutes are horrible. Then someone asks you to pass the naan and adds, “Keep it low,” and you nearly laugh. They lost too, and wanted to do it together. Your place never hung on one kick.
     - id: c
       kind: emotion
       motive: pride
@@ -231,7 +231,7 @@
       motive: courage
       xp: 20
       text: >-
-        Sit back down and hold up the queue with the real reason you came.
+        Sit back down, late as she is, and come out with why you really came.
       outcome: >-
         She stops typing, asks six brisk questions and arranges a test. She has heard it twice already today. The waiting room loses eight minutes. A body going wrong is no disgrace, and she cannot act on what she is not told.
     - id: c
@@ -254,22 +254,6 @@
     When you are invited to condemn a stranger today, list two things you would need to know first. If you do not know them, pass.
   options:
     - id: a
-      kind: emotion
-      motive: anger
-      xp: 0
-      text: >-
-        Send the clip privately to her employer and let them judge.
-      outcome: >-
-        She is off work within the week. You kept your hands out of the mob and did its job for it. Twelve seconds seemed enough to show that she needed punishing, and that you were the one to arrange it.
-    - id: b
-      kind: emotion
-      motive: craving
-      xp: 0
-      text: >-
-        Comment that you know her and she is normally very nice.
-      outcome: >-
-        Three hundred people ask where from, and your profile gives them the town. They have her by evening. It was kindly phrased, but you could not resist being the one with inside knowledge.
-    - id: c
       kind: reason
       motive: justice
       xp: 15
@@ -277,6 +261,22 @@
         Scroll on and keep what you know to yourself.
       outcome: >-
         It is oddly hard to sit on the answer to a question that thousands are asking. By Friday they are hunting someone else. You did not know what came before the clip, and nobody’s safety turned on her name.
+    - id: b
+      kind: emotion
+      motive: anger
+      xp: 0
+      text: >-
+        Send the clip privately to her employer and let them judge.
+      outcome: >-
+        She is off work within the week. You kept your hands out of the mob and did its job for it. Twelve seconds seemed enough to show that she needed punishing, and that you were the one to arrange it.
+    - id: c
+      kind: emotion
+      motive: craving
+      xp: 0
+      text: >-
+        Comment that you know her and she is normally very nice.
+      outcome: >-
+        Three hundred people ask where from, and your profile gives them the town. They have her by evening. It was kindly phrased, but you could not resist being the one with inside knowledge.
 
 - id: twenty-minutes-late
   version: 1
@@ -289,22 +289,6 @@
     Take one decision you regret. Write down only what you knew when you made it, and judge it on that alone.
   options:
     - id: a
-      kind: emotion
-      motive: anger
-      xp: 0
-      text: >-
-        Write to the hospice about the nurse who sent you home.
-      outcome: >-
-        The reply is gentle and says what the doctor said. A nurse who was kind to you has a bad month. You felt that so much pain must be somebody’s fault, and only moved the charge to a new defendant.
-    - id: b
-      kind: emotion
-      motive: grief
-      xp: 0
-      text: >-
-        Request the night’s records, so that you can see what signs there were.
-      outcome: >-
-        You find a change in her breathing at ten past two, and have a new detail to lie awake with. You are reading with the ending known. The inquiry goes on because closing it feels like leaving her again.
-    - id: c
       kind: reason
       motive: wisdom
       xp: 30
@@ -312,6 +296,22 @@
         Close the case, and when it reopens at night, think of the four you stayed.
       outcome: >-
         It reopens often, and you will always wish you had been there. But a wish is different from a charge. You acted on the best word available, after days of holding her hand, and those days were her dying too.
+    - id: b
+      kind: emotion
+      motive: anger
+      xp: 0
+      text: >-
+        Write to the hospice about the nurse who sent you home.
+      outcome: >-
+        The reply is gentle and says what the doctor said. A nurse who was kind to you has a bad month. You felt that so much pain must be somebody’s fault, and only moved the charge to a new defendant.
+    - id: c
+      kind: emotion
+      motive: grief
+      xp: 0
+      text: >-
+        Request the night’s records, so that you can see what signs there were.
+      outcome: >-
+        You find a change in her breathing at ten past two, and have a new detail to lie awake with. You are reading with the ending known. The inquiry goes on because closing it feels like leaving her again.
 
 - id: dry-wednesday
   version: 1
@@ -332,14 +332,6 @@
       outcome: >-
         You do stop, at two. Moderation is a fine aim for some other week. This one was meant to answer a particular question, and at the first chance of an answer you decided that the day could not be borne without.
     - id: b
-      kind: reason
-      motive: temperance
-      xp: 25
-      text: >-
-        Have a cross, dull evening with a cheese sandwich and a bath.
-      outcome: >-
-        The wanting peaks at about seven and has wandered off by nine. You would not call it a pleasant night. But this was the day the week was for, and you now know that a bad one ends by itself.
-    - id: c
       kind: emotion
       motive: pride
       xp: 0
@@ -347,6 +339,14 @@
         Write this week off, and commit to a whole month from the first.
       outcome: >-
         The larger vow makes tonight’s bottle feel almost like part of the programme. The month will contain Wednesdays too. You preferred an impressive future self to the small, unglamorous test in front of you.
+    - id: c
+      kind: reason
+      motive: temperance
+      xp: 25
+      text: >-
+        Have a cross, dull evening with a cheese sandwich and a bath.
+      outcome: >-
+        The wanting peaks at about seven and has wandered off by nine. You would not call it a pleasant night. But this was the day the week was for, and you now know that a bad one ends by itself.
 
 - id: friends-novel
   version: 1
@@ -394,14 +394,6 @@
     Take something you are being offered and price it in hours and attention. Decide whether you would buy it at that price.
   options:
     - id: a
-      kind: reason
-      motive: temperance
-      xp: 20
-      text: >-
-        Turn it down and stay at the branch, knowing it may not be offered again.
-      outcome: >-
-        A colleague you think less able becomes your boss, and some days that grates. On Thursday you do story time. You had tried the goods and knew the price, and being offered a thing does not oblige you to want it.
-    - id: b
       kind: emotion
       motive: pride
       xp: 0
@@ -409,7 +401,7 @@
         Step up, since growth begins where comfort ends.
       outcome: >-
         You are competent, congratulated and bored to the bone. Discomfort is worth bearing for something you value, and you had already learned that this was not it. You could not stand to look like someone who had stopped rising.
-    - id: c
+    - id: b
       kind: emotion
       motive: envy
       xp: 0
@@ -417,7 +409,7 @@
         Find out who would get it otherwise before you answer.
       outcome: >-
         It is Martin, so you accept. For the next six years you do a job you dislike in order that Martin shall not. His having it seemed a greater loss than your own days.
-    - id: d
+    - id: c
       kind: emotion
       motive: fear
       xp: 0
@@ -425,6 +417,14 @@
         Agree to do it for two years so as not to let them down.
       outcome: >-
         Your branch goes to someone else, and is not there to return to. The panel had a good second candidate and would have recovered by lunch. You gave two years to avoid a disappointed face.
+    - id: d
+      kind: reason
+      motive: temperance
+      xp: 20
+      text: >-
+        Thank them and stay at your own branch, knowing it may not be offered again.
+      outcome: >-
+        A colleague you think less able becomes your boss, and some days that grates. On Thursday you do story time. You had tried the goods and knew the price, and being offered a thing does not oblige you to want it.
 
 - id: wrong-recipient
   version: 1
@@ -507,14 +507,6 @@
     Think of a mistake whose cost you could quietly pass on. Pay it yourself, and write down the one thing you will do differently.
   options:
     - id: a
-      kind: emotion
-      motive: craving
-      xp: 0
-      text: >-
-        Finish on budget with one coat fewer where it will not show.
-      outcome: >-
-        It shows in about eighteen months. They never know why, and you cannot pass the house with any pleasure. You set four days’ pay above being someone whose work is what he says it is.
-    - id: b
       kind: reason
       motive: justice
       xp: 20
@@ -522,6 +514,14 @@
         Work the four days for nothing.
       outcome: >-
         It is a lean month, and they never learn what the stairs cost you. You measure everything twice from now on. A fixed price means that the risk is yours, and you gave it before you knew which way it would fall.
+    - id: b
+      kind: emotion
+      motive: craving
+      xp: 0
+      text: >-
+        Finish on budget with one coat fewer where it will not show.
+      outcome: >-
+        It shows in about eighteen months. They never know why, and you cannot pass the house with any pleasure. You set four days’ pay above being someone whose work is what he says it is.
     - id: c
       kind: emotion
       motive: fear
@@ -550,14 +550,6 @@
       outcome: >-
         Your peace of mind brings it up most nights for a year. Letting go is wise when the remedy costs more than the loss, and this one cost an hour. It was the word “solicitor” that decided you.
     - id: b
-      kind: emotion
-      motive: anger
-      xp: 0
-      text: >-
-        Warn people about him on every local page you can find.
-      outcome: >-
-        It takes many more evenings than the form, and one sentence goes further than you can prove. He still has your money. You had come to want him hurt more than you wanted it back.
-    - id: c
       kind: reason
       motive: justice
       xp: 15
@@ -565,10 +557,18 @@
         Stop writing to him, and send the photographs to the scheme.
       outcome: >-
         It drags on for ten weeks, and they allow him £60 for the oven. You think about it very little in between. There was a fair procedure and you had the evidence, so it needed no fury to carry it.
+    - id: c
+      kind: emotion
+      motive: anger
+      xp: 0
+      text: >-
+        Warn people about him on every local page you can find.
+      outcome: >-
+        It takes many more evenings than the form, and one sentence goes further than you can prove. He still has your money. You had come to want him hurt more than you wanted it back.
 
 - id: late-bus
   version: 1
-  title: A man has cornered a girl on the late bus
+  title: A man has cornered a young woman on the late bus
   tags: [strangers, harassment, bystander]
   situation: >-
     On the last bus, a man is leaning over a young woman, asking again and again where she lives. She has said twice that she does not want to talk, and is staring at the window. There are five other passengers, the driver is within earshot, and the seat across from her is empty.
@@ -612,14 +612,6 @@
     Let yourself enjoy one thing fully today, even if something else in your life is sad. Neither has to cancel the other.
   options:
     - id: a
-      kind: reason
-      motive: wisdom
-      xp: 20
-      text: >-
-        Say yes, and offer to bring the crisps.
-      outcome: >-
-        You laugh again, and cry in the hall when you get home and cannot tell him about it. Both are real. Your love for him was never measured in unbroken misery, and two hours off takes nothing from him.
-    - id: b
       kind: emotion
       motive: grief
       xp: 0
@@ -627,7 +619,7 @@
         Say you will come once the first year is over.
       outcome: >-
         You keep seven months of evenings like a vigil, and the table finds another fourth. He receives none of it. You believe the pain is what you have left of him, and that easing it would be letting go.
-    - id: c
+    - id: b
       kind: emotion
       motive: fear
       xp: 0
@@ -635,6 +627,14 @@
         Say yes, and find something for the other six nights as well.
       outcome: >-
         You are never home before ten, and the grief waits up for you. One good evening suggested that it could be outrun. You have gone from dreading happiness to dreading a quiet room.
+    - id: c
+      kind: reason
+      motive: wisdom
+      xp: 20
+      text: >-
+        Say yes, and offer to bring the crisps.
+      outcome: >-
+        You laugh again, and cry in the hall when you get home and cannot tell him about it. Both are real. Your love for him was never measured in unbroken misery, and two hours off takes nothing from him.
 
 - id: concert-tickets
   version: 1
@@ -642,19 +642,11 @@
   tags: [love, dating, honesty]
   situation: >-
     After five dates you are sure that you feel nothing beyond liking. He is kind, funny and obviously falling for you. He has had a rough year. This morning he writes that he is in the queue for festival tickets in June, £180 each, and shall he get two?
-  quoteId: letters-75-4
+  quoteId: meditations-12-17
   tryToday: >-
     Find one place where you are letting someone believe in a yes you do not feel. Give them your actual answer.
   options:
     - id: a
-      kind: emotion
-      motive: fear
-      xp: 0
-      text: >-
-        Say that June is a bit far ahead for you to plan.
-      outcome: >-
-        He buys them anyway, just in case, and spends a month studying your slower replies. You called it letting him down gently. The gentleness was all for you, since you could not face being the cause of a hurt.
-    - id: b
       kind: reason
       motive: courage
       xp: 20
@@ -662,6 +654,14 @@
         Stop him buying them, then ring and end it, rough year or not.
       outcome: >-
         He is more upset than you had hoped, and you feel like a villain all day. He is also free by lunchtime. You could not give him what he wanted, and the truth was the one useful thing you had.
+    - id: b
+      kind: emotion
+      motive: fear
+      xp: 0
+      text: >-
+        Say that June is a bit far ahead for you to plan.
+      outcome: >-
+        He buys them anyway, just in case, and spends a month studying your slower replies. You called it letting him down gently. The gentleness was all for you, since you could not face being the cause of a hurt.
     - id: c
       kind: emotion
       motive: craving
@@ -682,22 +682,6 @@
     Think of someone you are still trying to prove wrong. Do one thing today purely for your own reasons, with them left out of the audience.
   options:
     - id: a
-      kind: emotion
-      motive: anger
-      xp: 0
-      text: >-
-        Tell him quietly what he said and what it did to a child.
-      outcome: >-
-        He looks frightened and asks his daughter if they can go home. The man who could have answered for it is no longer available. You believed that the debt must be collected from whoever was left.
-    - id: b
-      kind: emotion
-      motive: pride
-      xp: 0
-      text: >-
-        Introduce yourself warmly and give him your business card.
-      outcome: >-
-        He holds it upside down and says, “Very good.” It is strangely unsatisfying, and you look round for someone else to tell. After thirty years you were still handing in work for him to mark.
-    - id: c
       kind: reason
       motive: temperance
       xp: 25
@@ -705,6 +689,22 @@
         Hold the door for them and go to find your old friends.
       outcome: >-
         The speech goes undelivered, and you feel its weight for an hour or so. What he said was cruel, and it was false on the day he said it. It never needed three pharmacies, or his agreement, to make it so.
+    - id: b
+      kind: emotion
+      motive: anger
+      xp: 0
+      text: >-
+        Tell him quietly what he said and what it did to a child.
+      outcome: >-
+        He looks frightened and asks his daughter if they can go home. The man who could have answered for it is no longer available. You believed that the debt must be collected from whoever was left.
+    - id: c
+      kind: emotion
+      motive: pride
+      xp: 0
+      text: >-
+        Introduce yourself warmly and give him your business card.
+      outcome: >-
+        He holds it upside down and says, “Very good.” It is strangely unsatisfying, and you look round for someone else to tell. After thirty years you were still handing in work for him to mark.
 
 - id: blaming-traffic
   version: 1
@@ -717,14 +717,6 @@
     For one appointment today, work out when you must leave. When that minute comes, put down whatever you are holding.
   options:
     - id: a
-      kind: reason
-      motive: justice
-      xp: 15
-      text: >-
-        Change it to “Left late, my fault, there at twenty past.”
-      outcome: >-
-        He replies, “Shocker,” and turns the oven down. It is unpleasant to see it in writing. As long as it was always the traffic there was nothing to be done, and now the cause is somewhere you can reach it.
-    - id: b
       kind: emotion
       motive: fear
       xp: 0
@@ -732,7 +724,7 @@
         Delete it and make up what time you can on the road.
       outcome: >-
         You gain four minutes and frighten a cyclist. You told no lie, but you were so anxious to avoid one sentence of blame that you spread the risk among everyone on the bypass.
-    - id: c
+    - id: b
       kind: emotion
       motive: pride
       xp: 0
@@ -740,6 +732,14 @@
         Change it to “You know me!” and stop to buy a good bottle.
       outcome: >-
         You arrive at twenty-five to two, charming, to dry chicken. Making it your character means that others must plan round it for ever. You have assumed that your company is worth any wait.
+    - id: c
+      kind: reason
+      motive: justice
+      xp: 15
+      text: >-
+        Change it to “Left late, my fault, there at twenty past.”
+      outcome: >-
+        He replies, “Shocker,” and turns the oven down. It is unpleasant to see it in writing. As long as it was always the traffic there was nothing to be done, and now the cause is somewhere you can reach it.
 
 - id: nightly-call
   version: 1
@@ -752,22 +752,6 @@
     Decide how much you can gladly give to one recurring demand. Tell the person the amount, and give that much wholeheartedly.
   options:
     - id: a
-      kind: emotion
-      motive: fear
-      xp: 0
-      text: >-
-        Let some of the calls ring out, and say you were in the bath.
-      outcome: >-
-        She rings again at half past, and you spend the evening hiding in your own home. She can feel you withdrawing and does not know why. You thought a stated limit would hurt more than a mystery.
-    - id: b
-      kind: emotion
-      motive: pride
-      xp: 0
-      text: >-
-        Go on picking up, because that is the kind of friend you are.
-      outcome: >-
-        You say “mm” while reading your email, and begin to dislike her. She is getting an hour of your resentment every night. You were attached to a picture of yourself as someone who never runs out.
-    - id: c
       kind: reason
       motive: temperance
       xp: 20
@@ -775,6 +759,22 @@
         Tell her you can do Tuesdays and a Sunday walk, and no longer every night.
       outcome: >-
         She is stung, and says she is sorry to have been such a burden. Tuesday is stiff. By Sunday you find you are really listening again. You offered an amount that you can keep giving for as long as she needs.
+    - id: b
+      kind: emotion
+      motive: fear
+      xp: 0
+      text: >-
+        Let some of the calls ring out, and say you were in the bath.
+      outcome: >-
+        She rings again at half past, and you spend the evening hiding in your own home. She can feel you withdrawing and does not know why. You thought a stated limit would hurt more than a mystery.
+    - id: c
+      kind: emotion
+      motive: pride
+      xp: 0
+      text: >-
+        Go on picking up, because that is the kind of friend you are.
+      outcome: >-
+        You say “mm” while reading your email, and begin to dislike her. She is getting an hour of your resentment every night. You were attached to a picture of yourself as someone who never runs out.
     - id: d
       kind: emotion
       motive: anger
@@ -790,7 +790,7 @@
   tags: [health, medicine, side effects]
   situation: >-
     Three weeks into new tablets, you are dizzy every morning, and yesterday you had to sit down on the stairs. The leaflet says to report dizziness and not to stop suddenly. Your review is two months away. Getting through to the surgery means forty minutes on hold.
-  quoteId: meditations-7-5
+  quoteId: discourses-1-6-b
   tryToday: >-
     Take one problem you have been guessing at and put it to someone whose job it is to know.
   options:
@@ -807,7 +807,7 @@
       motive: wisdom
       xp: 10
       text: >-
-        Spend the forty minutes on hold.
+        Sit through the forty minutes on hold today, and report it.
       outcome: >-
         The music is terrible and the call back comes at six. The doctor has two other things to try, and cannot promise either. You knew how you felt and she knew the drug, and the decision needed both.
     - id: c
@@ -838,14 +838,6 @@
       outcome: >-
         The days get much longer. You liked doing the work well, and have given that up in order to be no better off than a man you do not admire. His ease looked like something taken from you.
     - id: b
-      kind: emotion
-      motive: anger
-      xp: 0
-      text: >-
-        Take your record of his hours to the manager.
-      outcome: >-
-        She says that she is aware of his situation, and looks at your list for rather a long time. You told her nothing new. It had come to seem that you could not be content until he was caught.
-    - id: c
       kind: reason
       motive: wisdom
       xp: 20
@@ -853,3 +845,11 @@
         Throw away your notes on him and pick up your next case.
       outcome: >-
         He strolls in at ten and you feel the old twitch. There may be a reason, or he may just be idle. Either way someone else is paid to consider it, and your own work is as worth doing as it ever was.
+    - id: c
+      kind: emotion
+      motive: anger
+      xp: 0
+      text: >-
+        Take your record of his hours to the manager.
+      outcome: >-
+        She says that she is aware of his situation, and looks at your list for rather a long time. You told her nothing new. It had come to seem that you could not be content until he was caught.

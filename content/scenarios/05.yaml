@@ -44,14 +44,6 @@
     Leave one exchange today with the other person having spoken last. Notice how long it takes to stop mattering.
   options:
     - id: a
-      kind: reason
-      motive: temperance
-      xp: 15
-      text: >-
-        Let him take it that way, and go to bed.
-      outcome: >-
-        You compose two superb replies while cleaning your teeth. Somewhere a man believes that he has won, and by Thursday you cannot recall his name. Making the case was up to you. His agreeing never was.
-    - id: b
       kind: emotion
       motive: pride
       xp: 0
@@ -59,7 +51,7 @@
         Write that you are leaving it there and wish him well.
       outcome: >-
         He answers, “Thought so,” and you are back until one. The courteous exit was one more bid for the last word. You needed him to know that you were not beaten, which left him in charge of your bedtime.
-    - id: c
+    - id: b
       kind: emotion
       motive: anger
       xp: 0
@@ -67,6 +59,14 @@
         Put the evidence in one final, numbered summary.
       outcome: >-
         It is the clearest thing you have written all year, and he replies to a typo in point four. You believed that nobody could be allowed to stay so wrong, though he had shown you four times that he can.
+    - id: c
+      kind: reason
+      motive: temperance
+      xp: 15
+      text: >-
+        Let him take it that way, and go to bed.
+      outcome: >-
+        You compose two superb replies while cleaning your teeth. Somewhere a man believes that he has won, and by Thursday you cannot recall his name. Making the case was up to you. His agreeing never was.
 
 - id: supermarket-floor
   version: 1
@@ -79,6 +79,14 @@
     When you feel watched today, ask what you would do if the place were empty. Do that.
   options:
     - id: a
+      kind: reason
+      motive: temperance
+      xp: 20
+      text: >-
+        Stay next to him on the floor and let him roar his way through to the end.
+      outcome: >-
+        It lasts six minutes, which feel like forty, and somebody tuts. Then he climbs damply on to your shoulder. He was being two, and needed one person there who was not also overwhelmed.
+    - id: b
       kind: emotion
       motive: fear
       xp: 0
@@ -86,7 +94,7 @@
         Offer him the sweets for later if he gets up now.
       outcome: >-
         He is up in a moment, having learned the price. It was the queue you were buying off. You thought that the looks of people you will never meet again were the emergency.
-    - id: b
+    - id: c
       kind: emotion
       motive: pride
       xp: 0
@@ -94,14 +102,6 @@
         Tell him in a good firm voice that this is not how we behave.
       outcome: >-
         He cannot hear a word, but the speech was for the woman, who looks no more impressed. You get louder and so does he. Being seen to be in charge had become more urgent than he was.
-    - id: c
-      kind: reason
-      motive: temperance
-      xp: 20
-      text: >-
-        Crouch down next to him and do nothing much until it has blown over.
-      outcome: >-
-        It lasts six minutes, which feel like forty, and somebody tuts. Then he climbs damply on to your shoulder. He was being two, and needed one person there who was not also overwhelmed.
 
 - id: saved-for-trip
   version: 1
@@ -122,14 +122,6 @@
       outcome: >-
         Prices do something, as they will next year. Your knees are also making plans. No figure will ever feel safe enough, since you have come to treat any fall in the balance as harm.
     - id: b
-      kind: reason
-      motive: wisdom
-      xp: 20
-      text: >-
-        Spend the money, and go in April.
-      outcome: >-
-        You feel slightly ill as the payment clears, and it rains in Kyoto. You stand in it, astonished to be there. The saving was always for something, and thrift had finished its part of the job.
-    - id: c
       kind: emotion
       motive: pride
       xp: 0
@@ -137,7 +129,7 @@
         Take a week in Wales, as you have never needed much.
       outcome: >-
         Wales is lovely, and you read about Japan there. Wanting little is a freedom when it is true. You have grown so proud of going without that you would sooner keep the reputation than have the thing.
-    - id: d
+    - id: c
       kind: emotion
       motive: craving
       xp: 0
@@ -145,6 +137,14 @@
         Hold out until you have found the very best fare.
       outcome: >-
         You track eleven routes, and the blossom comes and goes while you wait for a drop of forty pounds. Getting the bargain has quietly replaced getting there.
+    - id: d
+      kind: reason
+      motive: wisdom
+      xp: 20
+      text: >-
+        Make the booking, and be there for April.
+      outcome: >-
+        You feel slightly ill as the payment clears, and it rains in Kyoto. You stand in it, astonished to be there. The saving was always for something, and thrift had finished its part of the job.
 
 - id: apprentice-sump
   version: 1
@@ -200,14 +200,6 @@
       outcome: >-
         She remembers on Sunday and is stricken, the more so because you sat there knowing. You told yourself you were sparing her. You were also running a clock, and collecting a small moral credit for each day.
     - id: b
-      kind: reason
-      motive: justice
-      xp: 15
-      text: >-
-        Hand it over with her supper, and say that this year it is your turn to do the remembering.
-      outcome: >-
-        Her face falls, and she cries a little before she opens it. Then she wears it to the hospital. You felt a pang at being forgotten, looked at the month she has had, and found no message in it.
-    - id: c
       kind: emotion
       motive: grief
       xp: 0
@@ -215,6 +207,14 @@
         Tell her, without blame, that you have been feeling rather invisible.
       outcome: >-
         She apologises, and adds you to the list of people she is failing. In another season it would be worth saying. Tonight you took one lapse in fifteen years as a sign that something had been lost.
+    - id: c
+      kind: reason
+      motive: justice
+      xp: 15
+      text: >-
+        Take out the present, and say that this year it is your turn to do the remembering.
+      outcome: >-
+        Her face falls, and she cries a little before she opens it. Then she wears it to the hospital. You felt a pang at being forgotten, looked at the month she has had, and found no message in it.
 
 - id: sleep-score
   version: 1
@@ -270,14 +270,6 @@
       outcome: >-
         You go out less, on worse pavements, and by next month not at all. Someone who forgot you within a hundred yards is now drawing up your timetable. You took his shout for what everyone is thinking.
     - id: b
-      kind: emotion
-      motive: anger
-      xp: 0
-      text: >-
-        Use it as fuel, and take the last mile flat out.
-      outcome: >-
-        You argue with him at every stride and pull a calf muscle. It felt like defiance. But your plan said an easy mile, and you changed it to answer a person who was not there.
-    - id: c
       kind: reason
       motive: temperance
       xp: 15
@@ -285,6 +277,14 @@
         Carry on along the same road at the same slow pace as before.
       outcome: >-
         Your face burns for half a mile, and the words come back in the shower. It was a nasty thing to do, and the nastiness is all his. You had a run planned, and he did not get to alter a yard of it.
+    - id: c
+      kind: emotion
+      motive: anger
+      xp: 0
+      text: >-
+        Use it as fuel, and take the last mile flat out.
+      outcome: >-
+        You argue with him at every stride and pull a calf muscle. It felt like defiance. But your plan said an easy mile, and you changed it to answer a person who was not there.
 
 - id: pub-joke
   version: 1
@@ -327,7 +327,7 @@
   tags: [loss, children, truth]
   situation: >-
     Your father died on Sunday. Your six-year-old has been told by a relative that Grandpa has gone to sleep and is on a long journey. Since then she has been fighting bedtime. Tonight, while you are doing up her pyjamas, she asks when he is coming back.
-  quoteId: meditations-8-30
+  quoteId: letters-75-4
   tryToday: >-
     Notice one soft phrase you use to get round a hard fact. Try the plain word, gently, in its place.
   options:
@@ -340,14 +340,6 @@
       outcome: >-
         She asks whether he is in the room now, and wants the light on. Whatever you believe, she still lacks the plain fact it rests on. You thought the word would be too much for her, and her guesses are worse.
     - id: b
-      kind: reason
-      motive: courage
-      xp: 25
-      text: >-
-        Say that he died, which is different from sleep, and he cannot come back.
-      outcome: >-
-        She howls, and so do you. Then she asks who will have his hat, and whether you will die, and you answer that too. You could not spare her the loss. You have spared her waiting at the window.
-    - id: c
       kind: emotion
       motive: grief
       xp: 0
@@ -355,6 +347,14 @@
         Say you will talk about it when you can do it without crying.
       outcome: >-
         That day is some way off, and meanwhile she concludes that Grandpa is something we do not mention. You believed that your tears would harm her. They would have shown her that hers are allowed.
+    - id: c
+      kind: reason
+      motive: courage
+      xp: 25
+      text: >-
+        Say that he died, which is different from sleep, and he cannot come back.
+      outcome: >-
+        She howls, and so do you. Then she asks who will have his hat, and whether you will die, and you answer that too. You could not spare her the loss. You have spared her waiting at the window.
 
 - id: two-biscuits
   version: 1
@@ -406,7 +406,7 @@
       motive: courage
       xp: 20
       text: >-
-        Ring her now and say that you got it.
+        Ring her at once and tell her that the place is yours.
       outcome: >-
         There is a gap, then a brave, high “That’s brilliant,” and she has to go. She may need some weeks. You let her hear it in private and from you, and left her free to feel whatever she feels.
     - id: b
@@ -422,7 +422,7 @@
       motive: pride
       xp: 0
       text: >-
-        Tell her it was a fluke, and that she played far better.
+        Say it was a fluke and she played far better.
       outcome: >-
         Now she has lost to a fluke, and has to argue that you deserved it. You do not believe a word, and she can tell. You wanted the place and also to be too nice to have won it.
 
@@ -437,6 +437,14 @@
     When something small is wrong today, ask for it to be put right in one sentence, with no apology and no edge.
   options:
     - id: a
+      kind: reason
+      motive: justice
+      xp: 10
+      text: >-
+        Send it back, and tell your friends to start without you.
+      outcome: >-
+        He blushes, and the pie takes a quarter of an hour. You eat it while the others look at puddings. A plate had gone to the wrong place, and you treated that as a thing to be fixed, with nobody on trial.
+    - id: b
       kind: emotion
       motive: fear
       xp: 0
@@ -444,14 +452,6 @@
         Thank him and make do with the bread and salad.
       outcome: >-
         You pay for prawns, go home hungry and tell the story with some bitterness. Another table is still waiting for them. You called it kindness, but what you could not face was ten seconds of being a nuisance.
-    - id: b
-      kind: reason
-      motive: justice
-      xp: 10
-      text: >-
-        Send it back, and tell your friends to start.
-      outcome: >-
-        He blushes, and the pie takes a quarter of an hour. You eat it while the others look at puddings. A plate had gone to the wrong place, and you treated that as a thing to be fixed, with nobody on trial.
     - id: c
       kind: emotion
       motive: anger
@@ -480,14 +480,6 @@
       outcome: >-
         It looks like taking responsibility. You now study exhausted, and invent a whole third year over Sunday phone calls. You would accept any hardship sooner than be seen by them as someone who failed.
     - id: b
-      kind: reason
-      motive: courage
-      xp: 30
-      text: >-
-        Register, then go home and confess both the result and the lie.
-      outcome: >-
-        Your father is angrier about the lie than the exams, and they can manage only half the rent. It is a dreadful weekend. On Monday you have one problem, thermodynamics, where before you had a double life.
-    - id: c
       kind: emotion
       motive: grief
       xp: 0
@@ -495,6 +487,14 @@
         Withdraw and find a job, so you cost them nothing more.
       outcome: >-
         They learn everything anyway, and that two years of sacrifice ended without their being asked. You still want to be an engineer. You took one failed year as showing that you had never been worth the money.
+    - id: c
+      kind: reason
+      motive: courage
+      xp: 30
+      text: >-
+        Register, then go home and confess both the result and the lie.
+      outcome: >-
+        Your father is angrier about the lie than the exams, and they can manage only half the rent. It is a dreadful weekend. On Monday you have one problem, thermodynamics, where before you had a double life.
 
 - id: sneering-form
   version: 1
@@ -502,27 +502,11 @@
   tags: [success, criticism, praise]
   situation: >-
     You ran your first first-aid course, and everyone passed. Forty feedback forms are warm and specific. One, unsigned, says only, “Irritating woman. Waste of a Saturday.” You have read it for anything you could use and found nothing. You can already recite it, and could not quote any of the forty.
-  quoteId: meditations-12-4
+  quoteId: discourses-2-13-b
   tryToday: >-
     Write down your own verdict on something you did this week before you ask for, or reread, anyone else’s.
   options:
     - id: a
-      kind: emotion
-      motive: craving
-      xp: 0
-      text: >-
-        Rework the course until there is nothing for anyone to dislike.
-      outcome: >-
-        Out go the jokes and the story about the wasp, which eleven people had singled out. The next group finds it fine. You were after everybody’s approval, and that has never been in stock.
-    - id: b
-      kind: emotion
-      motive: anger
-      xp: 0
-      text: >-
-        Compare the handwriting with the sign-in sheet.
-      outcome: >-
-        It was probably the man by the radiator, and now the sentence has a face and a voice. There is nothing to do with the knowledge. You felt you had been injured, and went to find out by whom.
-    - id: c
       kind: reason
       motive: wisdom
       xp: 15
@@ -530,6 +514,22 @@
         File it with the others and run the same course next month.
       outcome: >-
         The phrase pops up for a week or so, more faintly each time. Someone found you irritating, which is allowed. You checked it for a lesson, as was right, and then gave it its true weight of one in forty-one.
+    - id: b
+      kind: emotion
+      motive: craving
+      xp: 0
+      text: >-
+        Rework the course until there is nothing for anyone to dislike.
+      outcome: >-
+        Out go the jokes and the story about the wasp, which eleven people had singled out. The next group finds it fine. You were after everybody’s approval, and that has never been in stock.
+    - id: c
+      kind: emotion
+      motive: anger
+      xp: 0
+      text: >-
+        Compare the handwriting with the sign-in sheet.
+      outcome: >-
+        It was probably the man by the radiator, and now the sentence has a face and a voice. There is nothing to do with the knowledge. You felt you had been injured, and went to find out by whom.
 
 - id: dinner-story
   version: 1
@@ -542,14 +542,6 @@
     If something from this week still rankles, raise it with the person in three sentences: what happened, why it matters, what you want.
   options:
     - id: a
-      kind: emotion
-      motive: pride
-      xp: 0
-      text: >-
-        Agree that it did. A story can only hurt you if you let it.
-      outcome: >-
-        You lie with your back to him, being unhurt. He tells it again at Easter. A broken agreement is a real matter between two people, and you used philosophy to avoid admitting that you minded.
-    - id: b
       kind: reason
       motive: justice
       xp: 20
@@ -557,6 +549,14 @@
         Spoil the mood: he broke his word, and you expect him to keep it.
       outcome: >-
         He says that it is an affectionate story, then that you are oversensitive, and at last, near midnight, that he did promise. It is no fun. He can only mend what he has been shown, and you showed him without cruelty.
+    - id: b
+      kind: emotion
+      motive: pride
+      xp: 0
+      text: >-
+        Agree that it did. A story can only hurt you if you let it.
+      outcome: >-
+        You lie with your back to him, being unhurt. He tells it again at Easter. A broken agreement is a real matter between two people, and you used philosophy to avoid admitting that you minded.
     - id: c
       kind: emotion
       motive: anger
@@ -585,14 +585,6 @@
       outcome: >-
         You live on toast crusts, and the children notice. It was meant for a household with £11 and nine days to go. You believe that people divide into givers and takers, and could not bear to change sides.
     - id: b
-      kind: reason
-      motive: courage
-      xp: 20
-      text: >-
-        Take it and go this afternoon.
-      outcome: >-
-        You sit outside for ten minutes first, and you do see someone you know. You come home with four bags. Your job this week was to feed two children, and you did it with the means that existed.
-    - id: c
       kind: emotion
       motive: fear
       xp: 0
@@ -600,6 +592,14 @@
         Get a short loan online so that nobody local need know.
       outcome: >-
         The fridge is full, and next month begins £260 behind. You were so afraid of being seen in that queue that you paid a high rate for privacy, with money the children will need.
+    - id: c
+      kind: reason
+      motive: courage
+      xp: 20
+      text: >-
+        Thank her, and ask how it works and what time the place opens.
+      outcome: >-
+        You sit outside for ten minutes first, and you do see someone you know. You come home with four bags. Your job this week was to feed two children, and you did it with the means that existed.
 
 - id: friends-husband
   version: 1
@@ -620,14 +620,6 @@
       outcome: >-
         You sit through coffee unable to meet her eye, and start seeing less of her. It is true that you do not know what it means. But she told you what she wanted, and you overruled her to spare yourself.
     - id: b
-      kind: emotion
-      motive: anger
-      xp: 0
-      text: >-
-        Give him one week to tell her himself.
-      outcome: >-
-        He uses the week to tidy his phone and mention that you have been odd lately. It was satisfying to watch him go pale. You made yourself his judge, when all she had asked for was a witness.
-    - id: c
       kind: reason
       motive: courage
       xp: 30
@@ -635,6 +627,14 @@
         Give her the place, the day and what you saw, and offer no opinion on it.
       outcome: >-
         She goes white and asks you to leave. It may be months before she can look at you. You did what she had asked while she was calm, added nothing you did not know, and left the deciding with her.
+    - id: c
+      kind: emotion
+      motive: anger
+      xp: 0
+      text: >-
+        Give him one week to tell her himself.
+      outcome: >-
+        He uses the week to tidy his phone and mention that you have been odd lately. It was satisfying to watch him go pale. You made yourself his judge, when all she had asked for was a witness.
 
 - id: mothers-flat
   version: 1
@@ -659,7 +659,7 @@
       motive: wisdom
       xp: 25
       text: >-
-        Fill three boxes, and let the van have the rest.
+        Set aside three boxes, and let the charity clear the rest.
       outcome: >-
         You weep over a colander, and will later wish you had kept the blue coat. Her bread knife is in your hand every morning. What you had of her was forty-eight years, and none of that went in the van.
     - id: c
@@ -737,7 +737,7 @@
       motive: justice
       xp: 20
       text: >-
-        Set about making it the best timber bridge that you can.
+        Do the details properly, and make it as good a timber bridge as you can.
       outcome: >-
         You still think steel was better, and you may be right. You also solve a drainage problem nobody else had seen. You owed them your honest view before the decision and your honest work after it, and have paid both.
     - id: d
@@ -795,14 +795,6 @@
     Say one fair thing today about somebody you do not like.
   options:
     - id: a
-      kind: emotion
-      motive: fear
-      xp: 0
-      text: >-
-        Send the clip to the parcel’s owner and leave it with her.
-      outcome: >-
-        She gets her refund and is too embarrassed to tell the group. To sixty households he remains a thief. You did not care to contradict the whole street, so you gave the job to the person least likely to do it.
-    - id: b
       kind: reason
       motive: justice
       xp: 15
@@ -810,6 +802,14 @@
         Put the clip in the group straight away, with a line saying it was not him.
       outcome: >-
         The chat goes silent, and one neighbour says he is trouble anyway. The boy never thanks you and is rude again in March. What he was owed did not depend on his being likeable, and you had the proof.
+    - id: b
+      kind: emotion
+      motive: fear
+      xp: 0
+      text: >-
+        Send the clip to the parcel’s owner and leave it with her.
+      outcome: >-
+        She gets her refund and is too embarrassed to tell the group. To sixty households he remains a thief. You did not care to contradict the whole street, so you gave the job to the person least likely to do it.
     - id: c
       kind: emotion
       motive: anger

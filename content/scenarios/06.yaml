@@ -13,7 +13,7 @@
       motive: wisdom
       xp: 10
       text: >-
-        Pull in so that he can get by, rude as he is.
+        Make way for him at the lay-by.
       outcome: >-
         He roars past without a wave, and it rankles for a mile. It has cost you fifteen seconds. You had a dangerous object behind you and now you have it well in front, which was the only improvement on offer.
     - id: b
@@ -56,7 +56,7 @@
       motive: courage
       xp: 20
       text: >-
-        Have someone call an ambulance, even if it stops the toast.
+        Have someone call an ambulance at once, even if it stops the toast and clears the room.
       outcome: >-
         The speeches are wrecked, and you leave on a trolley past a hundred faces. It may turn out to be indigestion, and you would still have been right. You weighed a fuss against a life at their real sizes.
     - id: c
@@ -130,14 +130,6 @@
       outcome: >-
         You succeed in losing her a month early, and it hurts no less at the airport. She boards wondering what she did. You believed that pain could be paid off in advance by caring less.
     - id: b
-      kind: reason
-      motive: wisdom
-      xp: 20
-      text: >-
-        Be there, and every other time she has free until the flight.
-      outcome: >-
-        You wrap her glasses in newspaper and are sometimes too sad to talk. The parting is every bit as bad as you feared. But she was still here for those four weeks, and so were you.
-    - id: c
       kind: emotion
       motive: craving
       xp: 0
@@ -145,6 +137,14 @@
         Go, and get a weekly call and yearly visits agreed.
       outcome: >-
         The evening goes on time zones, and she promises more than she can keep. You were trying to secure a guarantee that nothing would change. One of your last four Thursdays was spent negotiating.
+    - id: c
+      kind: reason
+      motive: wisdom
+      xp: 20
+      text: >-
+        Be there, and every other time she has free until the flight.
+      outcome: >-
+        You wrap her glasses in newspaper and are sometimes too sad to talk. The parting is every bit as bad as you feared. But she was still here for those four weeks, and so were you.
 
 - id: tonight-only
   version: 1
@@ -152,7 +152,7 @@
   tags: [money, sales, pressure]
   situation: >-
     A kitchen salesman has been at your table for three hours, and you have come to like him. After a call to his manager, £14,000 has become £8,900, provided that you sign tonight. You do need a kitchen. His is the only quote you have, and he has uncapped his pen.
-  quoteId: on-anger-2-22
+  quoteId: discourses-1-20
   tryToday: >-
     Put one purchase off for twenty-four hours, especially if something is telling you that you cannot.
   options:
@@ -169,7 +169,7 @@
       motive: temperance
       xp: 15
       text: >-
-        Let the offer lapse, so you can get two more quotes.
+        Thank him for his time and let the offer lapse, so you can get two more quotes.
       outcome: >-
         He turns chilly while packing his samples, and you feel that you have wasted his evening. Perhaps you have lost a bargain. You had no means of telling, and a price that cannot survive comparison is asking you not to find out.
     - id: c
@@ -192,14 +192,6 @@
     If someone with less standing is made small in front of you today, say one sentence on their side while they can hear it.
   options:
     - id: a
-      kind: emotion
-      motive: fear
-      xp: 0
-      text: >-
-        Change the subject, and tell her on the way home that he was wrong.
-      outcome: >-
-        She says she knows, and refuses pudding for a week. What she saw was that it could be said and you would pass the gravy. The quiet route had already failed, but a scene still looked like the greater harm.
-    - id: b
       kind: reason
       motive: justice
       xp: 25
@@ -207,6 +199,14 @@
         Say at the table that she is fine as she is, and there will be no more of that.
       outcome: >-
         He huffs that one cannot say anything nowadays, and lunch is strained. After a minute she picks up her fork. She had looked at you to find out whether it was true, and the answer was needed then.
+    - id: b
+      kind: emotion
+      motive: fear
+      xp: 0
+      text: >-
+        Change the subject, and tell her on the way home that he was wrong.
+      outcome: >-
+        She says she knows, and refuses pudding for a week. What she saw was that it could be said and you would pass the gravy. The quiet route had already failed, but a scene still looked like the greater harm.
     - id: c
       kind: emotion
       motive: anger
@@ -222,19 +222,11 @@
   tags: [habits, practice, shopping]
   situation: >-
     Two years into the guitar, you have stopped getting better. Your teacher says that the instrument is fine and the cure is ten minutes a day of chord changes, very slowly, with a metronome. You have done this twice. Tonight you have half an hour, and a beautiful guitar is on sale online.
-  quoteId: letters-28-1
+  quoteId: discourses-2-18
   tryToday: >-
     Before buying anything for a pursuit, give ten minutes to the pursuit itself, using what you have.
   options:
     - id: a
-      kind: reason
-      motive: temperance
-      xp: 10
-      text: >-
-        Move between two chords at a crawl, to a ticking noise.
-      outcome: >-
-        It is as dull as you feared, and it exposes a lazy third finger that speed had been hiding. You sound no better tonight. The trouble was in your hands, and that is where you went to work on it.
-    - id: b
       kind: emotion
       motive: craving
       xp: 0
@@ -242,7 +234,7 @@
         Order the guitar and give yourself a reason to pick it up every day.
       outcome: >-
         For nine days you play constantly. Then you hear the same stumble, in a richer tone. You hoped that the missing thing could be delivered, and brought the same fingers to it.
-    - id: c
+    - id: b
       kind: emotion
       motive: pride
       xp: 0
@@ -250,6 +242,14 @@
         Play the songs you know and get the joy back.
       outcome: >-
         They go well, as they did in the summer, and you hurry over the usual place. Playing for fun is fine if fun is the aim. You want to improve, and could not bear ten minutes of sounding like a beginner.
+    - id: c
+      kind: reason
+      motive: temperance
+      xp: 10
+      text: >-
+        Move between two chords at a crawl, to a ticking noise.
+      outcome: >-
+        It is as dull as you feared, and it exposes a lazy third finger that speed had been hiding. You sound no better tonight. The trouble was in your hands, and that is where you went to work on it.
 
 - id: never-children
   version: 1
@@ -270,14 +270,6 @@
       outcome: >-
         It is a tender year, in which you study his face whenever he holds a friend’s baby. At the end he says it a third time. You called it patience, but you were living with a man you had made up.
     - id: b
-      kind: reason
-      motive: courage
-      xp: 30
-      text: >-
-        Take him at his word, and begin working out how to part.
-      outcome: >-
-        It is the worst spring of your life, with nobody to be angry at, and no promise of a child at the end. Neither of you is wrong. You believed him and yourself, and stopped waiting for one of you to give in.
-    - id: c
       kind: emotion
       motive: fear
       xp: 0
@@ -285,6 +277,14 @@
         Choose the love you have and let go of the life you imagined.
       outcome: >-
         Some people can make that choice freely, but you had just spent a year learning that you cannot. You made it out of terror of the empty flat. He finds himself in debt for a sacrifice he never asked for.
+    - id: c
+      kind: reason
+      motive: courage
+      xp: 30
+      text: >-
+        Begin working out how to part.
+      outcome: >-
+        It is the worst spring of your life, with nobody to be angry at, and no promise of a child at the end. Neither of you is wrong. You believed him and yourself, and stopped waiting for one of you to give in.
 
 - id: front-door-photo
   version: 1
@@ -292,7 +292,7 @@
   tags: [online, harassment, safety]
   situation: >-
     For months an anonymous account has left insults under your gardening videos, and ignoring it has served you well. This morning it posts a photograph of your front door, taken from the path, with the words “Nice geraniums.” You planted them on Saturday. You live alone.
-  quoteId: meditations-10-12
+  quoteId: discourses-1-27
   tryToday: >-
     Think of something you have been ignoring on principle. Check whether the facts are still the ones you decided on.
   options:
@@ -305,14 +305,6 @@
       outcome: >-
         Blocking hides the post from you and does nothing about the path. Indifference was right for insults, which cannot harm you. You were so attached to being unshakeable that you missed the moment when it stopped being words.
     - id: b
-      kind: reason
-      motive: wisdom
-      xp: 20
-      text: >-
-        Save it all for the police, and stay with a friend for a night or two.
-      outcome: >-
-        The report takes hours and you feel melodramatic. No arrest follows that week, but there is a case number, and your neighbours are watching. Someone had been to your house. The facts changed, and you changed your answer.
-    - id: c
       kind: emotion
       motive: fear
       xp: 0
@@ -320,6 +312,14 @@
         Close the channel and wipe every trace of yourself from the internet today.
       outcome: >-
         The evidence goes with it, and he still knows where you live. Nobody else has been told. You wanted so badly for it to vanish that you removed the only part you could see.
+    - id: c
+      kind: reason
+      motive: wisdom
+      xp: 20
+      text: >-
+        Save it all for the police, and stay with a friend for a night or two.
+      outcome: >-
+        The report takes hours and you feel melodramatic. No arrest follows that week, but there is a case number, and your neighbours are watching. Someone had been to your house. The facts changed, and you changed your answer.
     - id: d
       kind: emotion
       motive: anger
@@ -352,7 +352,7 @@
       motive: wisdom
       xp: 15
       text: >-
-        Slow down more, to a pace you can hold to the end.
+        Settle for a slow finish.
       outcome: >-
         You finish in four hours thirty-eight, behind a man dressed as a lighthouse, and it is a disappointment. The time always needed the weather’s consent. Running the day’s race sensibly did not, and you got to read the banner.
     - id: c
@@ -370,7 +370,7 @@
   tags: [friends, drinking, danger]
   situation: >-
     It has been a lovely evening, the first in ages. Your friend has had four pints, and now he is putting on his coat and jingling his car keys. It is only three miles, he says, and he knows the road. He hates being told what to do. The others are studying their glasses.
-  quoteId: enchiridion-35
+  quoteId: meditations-6-2
   tryToday: >-
     Decide on one thing you would risk a friendship to prevent, and on the words you would use.
   options:
@@ -405,11 +405,19 @@
   tags: [success, honesty, sport]
   situation: >-
     At sixty-three, after twenty attempts, you have won the club championship by one stroke. In the bath that night you replay the round and realise that you took six at the eleventh and signed for five. Nobody noticed. The rule is disqualification. The cup is on your kitchen table.
-  quoteId: letters-43-5
+  quoteId: discourses-4-3
   tryToday: >-
     Check one result that came out in your favour as carefully as you would have if it had not.
   options:
     - id: a
+      kind: reason
+      motive: justice
+      xp: 25
+      text: >-
+        Tell the secretary how many you took.
+      outcome: >-
+        You hand the cup over in a carrier bag, and may never come so close again. Some members think you daft. You played the best golf of your life that day, and can still think about it with pleasure.
+    - id: b
       kind: emotion
       motive: craving
       xp: 0
@@ -417,14 +425,6 @@
         Keep the cup and give the prize money to the juniors.
       outcome: >-
         The juniors get new bags, and your name goes on the board, where you read it every week. It was an honest slip until tonight. You tried to buy what you had not won, from people who did not own it.
-    - id: b
-      kind: reason
-      motive: justice
-      xp: 25
-      text: >-
-        Report the six to the secretary, though it will cost you the title.
-      outcome: >-
-        You hand the cup over in a carrier bag, and may never come so close again. Some members think you daft. You played the best golf of your life that day, and can still think about it with pleasure.
     - id: c
       kind: emotion
       motive: fear
@@ -445,6 +445,14 @@
     Take up one loose invitation, or make one, with a day and a time in it.
   options:
     - id: a
+      kind: reason
+      motive: courage
+      xp: 15
+      text: >-
+        Make yourself go for an hour, even if she has to be reminded who you are.
+      outcome: >-
+        She does need a second. They have years of jokes you cannot follow, and you supply one answer, about rivers. It is only a middling evening. Friendship is made from a good many of those, and you have had the first.
+    - id: b
       kind: emotion
       motive: pride
       xp: 0
@@ -452,7 +460,7 @@
         Stay in and learn to be content with your own company.
       outcome: >-
         You have had a hundred and fifty evenings of practice. Solitude is good when it is chosen, and you are lonely. You made a philosophy of it because needing people seemed a little shameful.
-    - id: b
+    - id: c
       kind: emotion
       motive: fear
       xp: 0
@@ -460,14 +468,6 @@
         Get an early night and go when she asks again.
       outcome: >-
         She assumes that you were not keen, and is too polite to press. You were waiting for an invitation so certain that it carried no risk, and adults hardly ever issue those.
-    - id: c
-      kind: reason
-      motive: courage
-      xp: 15
-      text: >-
-        Turn up for an hour, even if she has to be reminded who you are.
-      outcome: >-
-        She does need a second. They have years of jokes you cannot follow, and you supply one answer, about rivers. It is only a middling evening. Friendship is made from a good many of those, and you have had the first.
 
 - id: hospice-talk
   version: 1
@@ -488,14 +488,6 @@
       outcome: >-
         He pats you and asks about the parking. He does not try a fourth time. It sounded like wisdom, but it was you who could not bear the subject, and he is left alone with it in a room full of family.
     - id: b
-      kind: reason
-      motive: courage
-      xp: 30
-      text: >-
-        Say you do not think so either, and ask what is on his mind.
-      outcome: >-
-        He is less frightened than you expected, and mostly worried about your mother and the boiler. Then he says something you will keep for the rest of your life. You both cry. Naming it brought it no nearer.
-    - id: c
       kind: emotion
       motive: grief
       xp: 0
@@ -503,6 +495,14 @@
         Tell him the truth, that you cannot imagine how you will go on without him.
       outcome: >-
         He spends his small strength comforting you, and takes on a new worry that he can do nothing about. There was room for your sorrow later in the talk. It seemed so large that it went first, and his turn never came.
+    - id: c
+      kind: reason
+      motive: courage
+      xp: 30
+      text: >-
+        Tell him that you do not think so either, and ask what has been going through his mind.
+      outcome: >-
+        He is less frightened than you expected, and mostly worried about your mother and the boiler. Then he says something you will keep for the rest of your life. You both cry. Naming it brought it no nearer.
 
 - id: fake-bank
   version: 1
@@ -523,14 +523,6 @@
       outcome: >-
         It has a dignified ring. But the money might still have been stopped, and your name stays on a list of people who pay and keep quiet. You gave £3,000 to go on being someone this could not happen to.
     - id: b
-      kind: reason
-      motive: courage
-      xp: 20
-      text: >-
-        Admit it all to a stranger at the real bank, this minute.
-      outcome: >-
-        You have to say it aloud three times to three departments. They may or may not get it back, and they secure the rest. You were deceived by a professional, and declined to give him the extra hours that he was counting on.
-    - id: c
       kind: emotion
       motive: anger
       xp: 0
@@ -538,6 +530,14 @@
         Ring the number back and demand the money.
       outcome: >-
         He is so sorry for the confusion, and a colleague can reverse it if you will just read out a code. You very nearly do. You wanted to beat the man who had beaten you, and meanwhile the money moved on.
+    - id: c
+      kind: reason
+      motive: courage
+      xp: 20
+      text: >-
+        Go through exactly how you have been fooled with someone at the real bank, this minute.
+      outcome: >-
+        You have to say it aloud three times to three departments. They may or may not get it back, and they secure the rest. You were deceived by a professional, and declined to give him the extra hours that he was counting on.
 
 - id: go-between
   version: 1
@@ -545,7 +545,7 @@
   tags: [family, divorce, parents]
   situation: >-
     Your parents divorced six years ago and have not spoken since, except through you. This week it is who pays for your grandmother’s headstone. Both are well, neither is afraid of the other, and both own telephones. You are thirty, and get a headache whenever either rings. Your mother has another message.
-  quoteId: meditations-9-20
+  quoteId: discourses-3-24-c
   tryToday: >-
     Notice one quarrel you are carrying that belongs to two other people. Hand it back, kindly, to whichever of them you speak to next.
   options:
@@ -558,14 +558,6 @@
       outcome: >-
         The headstone gets settled, and next month it is the piano. Your editing is what lets them go on like this. You still hope that enough skill on your part could make them a family again.
     - id: b
-      kind: reason
-      motive: justice
-      xp: 20
-      text: >-
-        Give her his number, and say you will gladly talk about anything else.
-      outcome: >-
-        She says that she never thought you would take his side. He says the same next day. The headstone may wait a year. You can be a good child to each of them, and their quarrel was never part of that job.
-    - id: c
       kind: emotion
       motive: fear
       xp: 0
@@ -573,7 +565,7 @@
         Pay for the headstone yourself and be done with it.
       outcome: >-
         It costs £1,200 and buys three quiet weeks. Each of them is annoyed that the other got away with it. You thought that any price was better than saying no to a parent.
-    - id: d
+    - id: c
       kind: emotion
       motive: anger
       xp: 0
@@ -581,6 +573,14 @@
         Tell them both that you will not be visiting until they have learned to behave like adults.
       outcome: >-
         They agree on something at last, which is that the other has turned you. You lose two parents in order to be rid of one chore. Six years of unspoken refusals came out together as a punishment.
+    - id: d
+      kind: reason
+      motive: justice
+      xp: 20
+      text: >-
+        Tell her you will take no more messages.
+      outcome: >-
+        She says that she never thought you would take his side. He says the same next day. The headstone may wait a year. You can be a good child to each of them, and their quarrel was never part of that job.
 
 - id: tilted-phone
   version: 1
@@ -588,7 +588,7 @@
   tags: [love, temptation, secrecy]
   situation: >-
     It began with lifts to badminton. Now you and she message every night, and you tell her things before you tell your wife, or instead. Nothing has happened. You want your marriage, and yesterday you noticed yourself deleting a thread. Tonight she writes, “You’re the only one who gets me.”
-  quoteId: letters-116-3
+  quoteId: discourses-2-4
   tryToday: >-
     Notice one thing you do differently when a certain person might see. Ask which of the two versions you stand behind.
   options:
@@ -628,14 +628,6 @@
     When you catch yourself explaining why a mistake was understandable, stop and ask who is still paying for it.
   options:
     - id: a
-      kind: emotion
-      motive: fear
-      xp: 0
-      text: >-
-        Leave him in peace and get on at the other end.
-      outcome: >-
-        You tell yourself that he has had enough of you. He rides home among people who heard the charge and never heard it dropped. The length of that platform seemed more than you could walk.
-    - id: b
       kind: reason
       motive: justice
       xp: 20
@@ -643,6 +635,14 @@
         Follow him and say you were wrong, loudly enough for the others to hear.
       outcome: >-
         He says, “Yeah, you were,” and puts his headphones on. You have to stand near him for two more minutes. He did not owe you forgiveness. You took his good name in public, and returned it in the same place.
+    - id: b
+      kind: emotion
+      motive: fear
+      xp: 0
+      text: >-
+        Leave him in peace and get on at the other end.
+      outcome: >-
+        You tell yourself that he has had enough of you. He rides home among people who heard the charge and never heard it dropped. The length of that platform seemed more than you could walk.
     - id: c
       kind: emotion
       motive: pride
@@ -663,14 +663,6 @@
     Take one recent success and divide it honestly into what you did and what you were handed. Plan on the first part.
   options:
     - id: a
-      kind: reason
-      motive: wisdom
-      xp: 20
-      text: >-
-        Stay with the cart until you have seen a normal summer.
-      outcome: >-
-        Someone else takes the shop, and you feel a twinge whenever you wheel past it. Next July is wet, and you are a fifth up on the old days. That fifth is what you earned, and it is something to build on.
-    - id: b
       kind: emotion
       motive: pride
       xp: 0
@@ -678,7 +670,7 @@
         Back yourself and sign the lease.
       outcome: >-
         The shop is beautiful, and by the second rainy June you are working for the landlord. Your ice cream is as good as ever. You entered the sunshine and a rival’s scaffolding in the books as your own talent.
-    - id: c
+    - id: b
       kind: emotion
       motive: envy
       xp: 0
@@ -686,6 +678,14 @@
         Take the shop before the café’s owners get it and have the whole front.
       outcome: >-
         They had not been interested. You have five years of rent, taken on with your eyes on someone else’s frontage. The thought of their doing well weighed more with you than your own figures.
+    - id: c
+      kind: reason
+      motive: wisdom
+      xp: 20
+      text: >-
+        Make do with the cart, and see whether the takings hold through a normal summer.
+      outcome: >-
+        Someone else takes the shop, and you feel a twinge whenever you wheel past it. Next July is wet, and you are a fifth up on the old days. That fifth is what you earned, and it is something to build on.
 
 - id: daughters-video
   version: 1
@@ -693,19 +693,11 @@
   tags: [online, children, privacy]
   situation: >-
     The video of your daughter at four, sobbing because her toast was cut wrongly, has been watched 90,000 times. It is your favourite thing in the world, and your late mother’s comment is underneath. Now eleven, and about to change schools, she asks you to take it down. Nobody has teased her yet.
-  quoteId: letters-47-11
+  quoteId: meditations-6-53
   tryToday: >-
     Before you post or retell something about another person today, ask them, and be ready for a no.
   options:
     - id: a
-      kind: emotion
-      motive: grief
-      xp: 0
-      text: >-
-        Watch it with her and show her all the loving comments.
-      outcome: >-
-        She says that it can stay, in a small voice, having seen what it means to you. She starts ducking out of photographs. You were holding on to the four-year-old, and overruled the girl in front of you to do it.
-    - id: b
       kind: reason
       motive: justice
       xp: 15
@@ -713,6 +705,14 @@
         Save a copy for yourself, then delete it while she watches.
       outcome: >-
         It gives you a real pang to see the number vanish. She says, “Thanks,” and goes off as if it were nothing. It was her worst morning and her face, and she has learned that her no counts with you.
+    - id: b
+      kind: emotion
+      motive: grief
+      xp: 0
+      text: >-
+        Watch it with her and show her all the loving comments.
+      outcome: >-
+        She says that it can stay, in a small voice, having seen what it means to you. She starts ducking out of photographs. You were holding on to the four-year-old, and overruled the girl in front of you to do it.
     - id: c
       kind: emotion
       motive: pride
@@ -733,6 +733,14 @@
     Find one rule you apply more softly to people you like. Apply it evenly today, in whichever direction is fair.
   options:
     - id: a
+      kind: reason
+      motive: justice
+      xp: 25
+      text: >-
+        Give her a written warning too.
+      outcome: >-
+        She says that the job has changed you, and eats lunch elsewhere. The friendship may not come back as it was. You had tried asking, and the others were paying daily for your being liked by her.
+    - id: b
       kind: emotion
       motive: fear
       xp: 0
@@ -740,14 +748,6 @@
         Remind the whole team about timekeeping at the morning meeting.
       outcome: >-
         Five punctual people are told off, and Jo misses it. They all know whom you meant and why you did not say so. You spread the discomfort over everyone in order to keep it out of one friendship.
-    - id: b
-      kind: reason
-      motive: justice
-      xp: 25
-      text: >-
-        Give her a written warning, in private, as you did him.
-      outcome: >-
-        She says that the job has changed you, and eats lunch elsewhere. The friendship may not come back as it was. You had tried asking, and the others were paying daily for your being liked by her.
     - id: c
       kind: emotion
       motive: craving
@@ -776,14 +776,6 @@
     Do one thing today for what your body can feel or do, without first checking how it looks.
   options:
     - id: a
-      kind: reason
-      motive: courage
-      xp: 20
-      text: >-
-        Walk to the steps in front of whoever cares to look.
-      outcome: >-
-        It is eleven paces, and one person does glance. Then you are a shark for forty minutes. What strangers make of your body is their own affair. It got you through, and it can still throw a child in the air.
-    - id: b
       kind: emotion
       motive: fear
       xp: 0
@@ -791,6 +783,14 @@
         Go to the edge and cheer on every one of his jumps from there.
       outcome: >-
         He jumps a few times and then asks less. You have forty pictures of the holiday and are in none. You supposed that the loungers were full of judges, and that their findings could hurt you.
+    - id: b
+      kind: reason
+      motive: courage
+      xp: 20
+      text: >-
+        Take off the shirt and get in.
+      outcome: >-
+        It is eleven paces, and one person does glance. Then you are a shark for forty minutes. What strangers make of your body is their own affair. It got you through, and it can still throw a child in the air.
     - id: c
       kind: emotion
       motive: pride
@@ -806,7 +806,7 @@
   tags: [failure, career, giving up]
   situation: >-
     You gave acting five years, and have now given it seven. There have been two adverts and a tour. What troubles you more is that you no longer enjoy it, even when you get the part. The teaching you do for rent has become the best of your week, and a training place is open.
-  quoteId: meditations-7-67-b
+  quoteId: discourses-2-15
   tryToday: >-
     Name one thing you continue mainly because of what you have already put in. Ask whether you would start it today.
   options:
@@ -819,14 +819,6 @@
       outcome: >-
         It is the third last year. You audition joylessly, and it shows. Persistence would be admirable if you still loved the work, but you are staying so that certain people at home cannot say they told you so.
     - id: b
-      kind: reason
-      motive: wisdom
-      xp: 25
-      text: >-
-        Tell your agent you are finished, and apply for the place.
-      outcome: >-
-        You grieve more than you expected, and it stings when an old classmate turns up on television. The seven years are spent either way. You chose by what the work is like now, and you use your voice every day.
-    - id: c
       kind: emotion
       motive: envy
       xp: 0
@@ -834,7 +826,7 @@
         Decide once you hear whether your flatmate gets her series.
       outcome: >-
         She gets it, so you cannot possibly stop now; had she not, you could not have deserted her. The deadline passes. You have been running your life as a comparison with someone who is not even looking.
-    - id: d
+    - id: c
       kind: emotion
       motive: grief
       xp: 0
@@ -842,3 +834,46 @@
         Make a clean break from all of it and take an office job.
       outcome: >-
         You cannot go near a theatre or a classroom without feeling a failure, so you give up the part you loved as well. You took the end of one hope to have spoiled everything that it touched.
+    - id: d
+      kind: reason
+      motive: wisdom
+      xp: 25
+      text: >-
+        Tell your agent you are finished, and apply for the place.
+      outcome: >-
+        You grieve more than you expected, and it stings when an old classmate turns up on television. The seven years are spent either way. You chose by what the work is like now, and you use your voice every day.
+
+- id: idle-sunday
+  version: 1
+  title: A free afternoon, and nothing is due
+  tags: [habits, rest, busyness]
+  situation: >-
+    After five weeks without a day off, you have a Sunday with nothing due. The house is clean enough and nobody needs you. You have been in the deckchair for six minutes, bone tired, and have already thought of the garage, next month’s rota and a podcast about negotiation.
+  quoteId: letters-106-1
+  tryToday: >-
+    Spend fifteen minutes today on something that produces nothing, and do not count it as recovery for anything else.
+  options:
+    - id: a
+      kind: emotion
+      motive: fear
+      xp: 0
+      text: >-
+        Spend an hour getting ahead on the rota, and sit down afterwards.
+      outcome: >-
+        The rota leads to the inbox, and the sun goes behind the shed. You are ahead, and just as uneasy. You believe that rest becomes safe once everything is done, and there is no such day.
+    - id: b
+      kind: reason
+      motive: temperance
+      xp: 15
+      text: >-
+        Make a pot of tea and watch the clouds go over until it gets too cold to sit out.
+      outcome: >-
+        For half an hour you itch like a truant. Then you notice a blackbird, and later that you have been asleep. There is nothing to show for it. Work has its right measure like any appetite, and you had passed it.
+    - id: c
+      kind: emotion
+      motive: pride
+      xp: 0
+      text: >-
+        Turn on the podcast and take it for a brisk walk.
+      outcome: >-
+        You come back with nine thousand steps and three techniques, as tired as when you left. Even your rest had to hand in results. You have come to think that you are worth what you get through.
