@@ -74,7 +74,7 @@
   tags: [family, children, temper]
   situation: >-
     You overslept, so there was no time to spare when your seven-year-old could not find his shoes. You shouted that he ruins every morning. He went through the school gate without looking back. Now it is ten past three, and he is coming across the playground with a painting.
-  quoteId: letters-53-8
+  quoteId: on-anger-2-28
   tryToday: >-
     Recall the last time you were sharp with someone who could not easily answer back. Go and tell them which part was yours.
   options:
@@ -179,7 +179,7 @@
   tags: [health, doctor, delay]
   situation: >-
     A mole on your shoulder has changed shape since the summer. It does not hurt. The surgery can see you this Thursday at eleven, in the middle of the annual stocktake, which you run and your deputy knows well. After that there is nothing for five weeks.
-  quoteId: meditations-10-12
+  quoteId: discourses-3-10-b
   tryToday: >-
     Book one check or appointment you have been meaning to make. Take the first slot you can actually attend.
   options:
@@ -798,7 +798,7 @@
   tags: [work, holiday, delegating]
   situation: >-
     On the third day of your holiday you glance at your email. A supplier has let the firm down, and your deputy is handling it. Her fix will take a day longer than yours would, but the customer has agreed to it. She has not asked for you. Your family is waiting with towels.
-  quoteId: meditations-4-24
+  quoteId: enchiridion-24-b
   tryToday: >-
     Find one thing today that someone is doing adequately in a way you would not. Let them finish without a word from you.
   options:

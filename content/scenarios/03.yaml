@@ -526,7 +526,7 @@
   tags: [success, compliment, modesty]
   situation: >-
     You spent four days on your niece’s wedding cake, and it came out very nearly as you hoped. One sugar rose is hiding a crack. At the reception the groom’s grandmother crosses the room on two sticks to tell you it is the loveliest she has ever seen.
-  quoteId: meditations-8-33
+  quoteId: letters-23-3
   tryToday: >-
     Meet the next compliment you get with thanks and a full stop. Neither argue with it nor angle for another.
   options:
@@ -701,7 +701,7 @@
   tags: [health, injury, patience]
   situation: >-
     The physiotherapist said six weeks without running, and warned that the knee would feel fine at about week four, well before it was. It is week four. The knee feels fine. It is the first bright morning of spring, and your running club is gathering at the end of your road.
-  quoteId: discourses-1-15
+  quoteId: letters-16-1
   tryToday: >-
     Pick one dull thing you are doing for a distant benefit. Do today’s portion exactly as prescribed, with nothing added.
   options:

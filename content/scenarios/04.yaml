@@ -56,7 +56,7 @@
       motive: wisdom
       xp: 10
       text: >-
-        Set off for five-a-side as usual, leaving your message as it is.
+        Set off for five-a-side, leaving your message as it is.
       outcome: >-
         You check the phone at half-time, being human. She may answer at ten, or cool off by next week, and neither is in your gift. You made a clear invitation. The next move is hers, and she is at work.
     - id: c
@@ -74,7 +74,7 @@
   tags: [money, pension, markets]
   situation: >-
     Markets have fallen for four weeks, and your pension is down by more than you earned last year. You are forty-one. It is spread widely, under a plan you chose knowing that there would be several falls like this before you retired. Nothing in your own life has changed. The headlines say worse is coming.
-  quoteId: discourses-2-5-b
+  quoteId: letters-107-8
   tryToday: >-
     Recall one decision you made carefully. Before you reopen it, write down what new fact, apart from a feeling, has arrived since.
   options:
@@ -99,7 +99,7 @@
       motive: wisdom
       xp: 20
       text: >-
-        Let this month’s payment go in as usual, and look again at your yearly review.
+        Let this month’s payment go in, and look again next year.
       outcome: >-
         It may well fall further, and nobody can promise when it will recover. You feel queasy at every bulletin. But you planned for this weather on a calm day, and its turning up is no argument against the plan.
 
@@ -231,7 +231,7 @@
       motive: courage
       xp: 20
       text: >-
-        Sit back down, late as she is, and come out with why you really came.
+        Sit back down and come out with why you really came.
       outcome: >-
         She stops typing, asks six brisk questions and arranges a test. She has heard it twice already today. The waiting room loses eight minutes. A body going wrong is no disgrace, and she cannot act on what she is not told.
     - id: c
@@ -249,7 +249,7 @@
   tags: [online, shaming, outrage]
   situation: >-
     A twelve-second clip of a woman snapping at a bus driver has two million views, and the comments are trying to find out who she is. You know: she works at your dentist’s. The clip begins mid-sentence. She threatens nobody, and the bus company says it considers the matter closed.
-  quoteId: meditations-11-18-c
+  quoteId: meditations-9-20
   tryToday: >-
     When you are invited to condemn a stranger today, list two things you would need to know first. If you do not know them, pass.
   options:
@@ -389,7 +389,7 @@
   tags: [success, promotion, enough]
   situation: >-
     You run a branch library so well that you are offered all nine. It means budgets, a car and evening meetings, and no more readers. You covered the post last spring and disliked every week of it. Your pay meets your needs. Everyone keeps saying that you would be mad to refuse.
-  quoteId: letters-42-7
+  quoteId: letters-115-17
   tryToday: >-
     Take something you are being offered and price it in hours and attention. Decide whether you would buy it at that price.
   options:
@@ -422,7 +422,7 @@
       motive: temperance
       xp: 20
       text: >-
-        Thank them and stay at your own branch, knowing it may not be offered again.
+        Thank them, and stay on at your own branch.
       outcome: >-
         A colleague you think less able becomes your boss, and some days that grates. On Thursday you do story time. You had tried the goods and knew the price, and being offered a thing does not oblige you to want it.
 
@@ -677,7 +677,7 @@
   tags: [success, grudge, reunion]
   situation: >-
     At fourteen you were told before the whole class that you would come to nothing. You now own three pharmacies, and have rehearsed this meeting for thirty years. At the school’s centenary, there he is, frail and confused on his daughter’s arm. He plainly has no idea who you are.
-  quoteId: on-anger-3-27
+  quoteId: on-anger-3-5
   tryToday: >-
     Think of someone you are still trying to prove wrong. Do one thing today purely for your own reasons, with them left out of the audience.
   options:

@@ -4,7 +4,7 @@
   tags: [failure, cooking, guests]
   situation: >-
     You have spent two days on a dinner for eight old friends, who manage to meet about once a year. You set the oven to grill by mistake, and the lamb is charcoal. The kitchen is full of smoke. The first couple are on the step, and two have a train at half past ten.
-  quoteId: on-tranquillity-of-mind-14
+  quoteId: letters-123-3
   tryToday: >-
     When a plan breaks today, say in a few words what it was for. Find the quickest other way to that.
   options:
@@ -74,7 +74,7 @@
   tags: [family, toddler, tantrum]
   situation: >-
     You said no to the sweets, and your two-year-old is now face down by the tills, roaring. He has had his lunch and his nap, and he is in nobody’s way. A woman in the queue has turned right round to watch. You can feel yourself going red.
-  quoteId: enchiridion-35
+  quoteId: enchiridion-22
   tryToday: >-
     When you feel watched today, ask what you would do if the place were empty. Do that.
   options:
@@ -187,7 +187,7 @@
   tags: [love, anniversary, kindness]
   situation: >-
     It is your fifteenth anniversary, and your wife has never missed one. This month she has been driving to her father’s hospital every night after work. She comes in at nine, grey with tiredness, and asks if the bins have gone out. She loves a present, and hers is in your bag.
-  quoteId: on-benefits-2-1
+  quoteId: on-anger-3-26
   tryToday: >-
     Give something today, a favour or a kind word, having first settled with yourself that nothing is due back.
   options:
@@ -387,7 +387,7 @@
       motive: temperance
       xp: 10
       text: >-
-        Eat your packed lunch at one, the same as on the other twelve days.
+        Have your packed lunch at one, as on any other day.
       outcome: >-
         Nothing dramatic follows, and by evening it has been a good day with two biscuits in it. You will slip again at some point. The skill that lasts is coming back quickly, and you have just practised it.
 
@@ -537,7 +537,7 @@
   tags: [love, respect, embarrassment]
   situation: >-
     Last month you asked your husband to stop telling the story of your panic on the ski lift, and he agreed. Tonight, at dinner with his colleagues, he tells it again, with the voice. Everyone laughs. Now you are home, both sober, and he says cheerfully, “That went well, didn’t it?”
-  quoteId: meditations-5-28
+  quoteId: meditations-6-27
   tryToday: >-
     If something from this week still rankles, raise it with the person in three sentences: what happened, why it matters, what you want.
   options:
@@ -572,7 +572,7 @@
   tags: [money, hardship, help]
   situation: >-
     Your shifts were cut without warning. There are nine days until payday, £11 in the account and two children to feed. At the gate, the school’s family worker quietly offers you a food bank voucher. You have always been one of the people who put tins in the collection box.
-  quoteId: meditations-7-7
+  quoteId: letters-95-53
   tryToday: >-
     Say yes to one offer of help today that you would normally wave away.
   options:
@@ -790,7 +790,7 @@
   tags: [online, accusation, neighbours]
   situation: >-
     The street’s group chat has named a fifteen-year-old as the thief of a missing parcel. There are sixty messages, and someone is proposing to go round. The boy has been rude to you more than once. Your door camera shows the courier leaving the parcel, then coming back and taking it away.
-  quoteId: meditations-9-5
+  quoteId: meditations-7-15
   tryToday: >-
     Say one fair thing today about somebody you do not like.
   options:
@@ -799,7 +799,7 @@
       motive: justice
       xp: 15
       text: >-
-        Put the clip in the group straight away, with a line saying it was not him.
+        Clear him in front of the whole group, straight away.
       outcome: >-
         The chat goes silent, and one neighbour says he is trouble anyway. The boy never thanks you and is rude again in March. What he was owed did not depend on his being likeable, and you had the proof.
     - id: b
@@ -825,7 +825,7 @@
   tags: [health, recovery, help]
   situation: >-
     You are home after a hernia operation, living alone, with orders to lift nothing heavier than a kettle for a month. The bins are full and the shop is down three flights. The man from across the landing, whose surname you do not know, knocks to ask if you need anything carried.
-  quoteId: meditations-1-8
+  quoteId: letters-95-53
   tryToday: >-
     Let someone do you a small favour today. Thank them once, and do not rush to even the score.
   options:

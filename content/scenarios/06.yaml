@@ -117,7 +117,7 @@
   tags: [loss, friendship, moving away]
   situation: >-
     The friend who has lived round the corner for eighteen years is emigrating to New Zealand in a month. It is settled, and right for her. Lately you have found her plans tiresome and have twice said you were busy. She has just asked whether you are free on Thursday, as usual.
-  quoteId: letters-63-8
+  quoteId: discourses-3-24
   tryToday: >-
     Treat one routine meeting today as one of a limited number, which it is. Change nothing about it except your attention.
   options:
@@ -806,7 +806,7 @@
   tags: [failure, career, giving up]
   situation: >-
     You gave acting five years, and have now given it seven. There have been two adverts and a tour. What troubles you more is that you no longer enjoy it, even when you get the part. The teaching you do for rent has become the best of your week, and a training place is open.
-  quoteId: discourses-2-15
+  quoteId: meditations-7-67-b
   tryToday: >-
     Name one thing you continue mainly because of what you have already put in. Ask whether you would start it today.
   options:
