@@ -33,40 +33,40 @@
       outcome: >-
         She looks stricken and offers you some news about a geography test. She now has your sadness to look after. You treated her growing up as something taken from you, which she ought to give back.
 
-- id: fake-bank-call
+- id: forgotten-loan
   version: 1
-  title: The caller was not from your bank
-  tags: [money, scam, shame]
+  title: Your friend has forgotten the £200
+  tags: [money, loan, asking]
   situation: >-
-    An hour ago a courteous man from “the fraud team” talked you into moving £3,000 to a safe account. You have just understood. You are the one who warns the rest of the family about scams, and your hands will not stop shaking. His number is still on your screen.
-  quoteId: meditations-3-14
+    In March you lent a friend £200 until payday. It is now July, your car insurance is due, and she has never mentioned it. She is generous, solvent and famously scatty; she once forgot her own birthday. Over coffee she shows you her new boots and asks why you seem quiet.
+  quoteId: meditations-10-4
   tryToday: >-
-    Find your bank’s fraud number on its card or statement and save it in your phone, while nothing is wrong.
+    If you are waiting for someone to remember something, remind them today in one friendly sentence that includes the particulars.
   options:
     - id: a
+      kind: emotion
+      motive: fear
+      xp: 0
+      text: >-
+        Say that it is nothing, and put the money down to experience.
+      outcome: >-
+        You have not really written it off, and find yourself pricing everything she wears. She wonders why you have cooled. You judged that the friendship could not bear one sentence about money, and are loading it with far more.
+    - id: b
       kind: emotion
       motive: anger
       xp: 0
       text: >-
-        Ring the number straight back and record the call, so that the police have something to go on.
+        Admire the boots, and say that it must be nice to have the cash.
       outcome: >-
-        He is happy to chat, because every minute helps him move the money on. You felt that he must be made to answer for it, and spent the most useful hour you had in his company.
-    - id: b
-      kind: emotion
-      motive: pride
-      xp: 0
-      text: >-
-        Write down exactly what happened, then report it in the morning with a clear head.
-      outcome: >-
-        Your account is orderly and the money has passed through three banks by breakfast. Being heard in that state seemed worse than the delay. The people on the fraud line hear shaking voices all day.
+        She agrees that it is, and goes home faintly hurt without knowing why. You had concluded that she was doing this on purpose, against everything you know about her, and she has been punished without being asked.
     - id: c
       kind: reason
       motive: courage
       xp: 15
       text: >-
-        Ring the number on your card, in the state you are in.
+        Remind her of the sum, and ask whether she could send it this week.
       outcome: >-
-        You have to say “I sent it myself” twice. The bank starts a trace and promises nothing. Feeling foolish can be attended to at any time, whereas the chance of stopping a payment shrinks by the minute.
+        She claps a hand to her mouth and pays before the coffee is cold, then asks why on earth you waited. It is a fair question. Four months of grievance had been resting on something she did not know.
 
 - id: spilt-pint
   version: 1
@@ -239,7 +239,7 @@
       motive: pride
       xp: 0
       text: >-
-        Correct the figure straight away, and remove his comment for being abusive.
+        Correct the figure now, and report his comment to the site as abuse.
       outcome: >-
         The page now looks as though it was always right, so nobody who saved it last week is warned. You let his manners settle the question, because it suited you that the evidence should go with them.
     - id: c
@@ -274,7 +274,7 @@
       motive: grief
       xp: 0
       text: >-
-        Thank her, then go and sit in the car until people have gone.
+        Thank her, and spend the rest of the afternoon in the car.
       outcome: >-
         From the car park you miss his school friends telling the story about the canoe. One bad sentence convinced you that nobody in there could understand, and several of them were missing him almost as much.
     - id: c
@@ -379,7 +379,7 @@
       motive: fear
       xp: 0
       text: >-
-        Pause the submissions and take an honest look at the opening chapters.
+        Put the list down and spend the next month on the opening chapters.
       outcome: >-
         You spend the winter revising against objections nobody has made, and the opening loses its nerve. You treated a blank letter as a diagnosis. Rewriting also had this attraction, that nobody can refuse a book still in the drawer.
     - id: c
@@ -441,7 +441,7 @@
       motive: craving
       xp: 0
       text: >-
-        Make the most of the sale by getting the case and spare charger at half price.
+        Go back to the sale and get the case and the spare charger at half price.
       outcome: >-
         You spend sixty pounds more in order to feel that you have saved some. The thought underneath was that £150 of yours is sitting in that shop and has to be got out somehow.
     - id: b
@@ -511,7 +511,7 @@
       motive: pride
       xp: 0
       text: >-
-        Reread the first book with a pencil and work out what made it succeed.
+        Spend the morning on the first book, and write down what made it succeed.
       outcome: >-
         You identify eleven things, and can now fail at each of them by name. You are measuring first attempts against a finished book, in the belief that an author of your standing should no longer need to write badly.
     - id: b
@@ -624,7 +624,7 @@
       motive: pride
       xp: 0
       text: >-
-        Lay the outfits out the night before, to make it easier for him.
+        Say nothing, and put the next day’s outfits on the beds each night.
       outcome: >-
         Soon you are doing the bags as well, and he has started asking you where things are. You felt that the children’s clothes were a public statement about you. The mornings are yours again, with an assistant.
     - id: c
@@ -745,7 +745,7 @@
       motive: anger
       xp: 0
       text: >-
-        Note the time and his licence number, and report him as soon as you are home.
+        Note down his name and number, and ring the firm when you are home.
       outcome: >-
         You compose the complaint for twenty-five minutes, in a car that is still drifting. A report may be deserved. But you had moved on to his punishment while there was still a chance to prevent the harm.
 
@@ -764,7 +764,7 @@
       motive: fear
       xp: 0
       text: >-
-        Reassure Marta that she comes first, and be discreet about Sundays.
+        Tell Marta that you are on her side, and go on seeing Jo without mentioning it.
       outcome: >-
         It works until a photograph of a roast chicken appears with your sleeve in it. Marta now has a real betrayal to go with her sadness. You thought her displeasure had to be avoided at any price.
     - id: b

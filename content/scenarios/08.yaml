@@ -153,7 +153,7 @@
       motive: craving
       xp: 0
       text: >-
-        Declare half, which is more than most people would.
+        Put half the cash on the form and buy the mower.
       outcome: >-
         You get the mower, and sign a statement that the figures are complete. Measuring yourself against the worst of your trade made it feel like honesty. You wanted the money and the good conscience, and had to fiddle both.
     - id: b
@@ -231,7 +231,7 @@
       motive: anger
       xp: 0
       text: >-
-        Keep your word and leave the door shut.
+        Keep your word, leave the door shut and go back to bed.
       outcome: >-
         He shouts for a while and wanders off into the frost, and you lie rigid until dawn. Your word only required that he sleep elsewhere. The rest came from the feeling that a cold night would serve him right.
     - id: c
@@ -387,7 +387,7 @@
       motive: anger
       xp: 0
       text: >-
-        Photograph the fitting and take it up with the shop that sold it.
+        Photograph the fitting and ring the shop where you bought it.
       outcome: >-
         The shop tests the part and finds it sound, while you go four days without a bath. It was more bearable to have been cheated than to have been out of your depth, so you investigated that first.
 
@@ -449,7 +449,7 @@
       motive: craving
       xp: 0
       text: >-
-        Work steadily through the list, with a proper break every hour.
+        Start on the flat and the replies, and sit down for ten minutes in every hour.
       outcome: >-
         By three the flat is shining, and you next see the kitchen on Friday. You told yourself that this might be the only chance and must all be used. The energy was borrowed, at the usual rate.
     - id: c
@@ -667,7 +667,7 @@
       motive: fear
       xp: 0
       text: >-
-        Move to another carriage to give her privacy.
+        Leave her the tissues and move down to the next carriage.
       outcome: >-
         She watches you gather your things and feels like a spillage. She had asked only for quiet. The discomfort you were relieving was your own, at being near a sorrow you could do nothing about.
 
@@ -702,9 +702,9 @@
       motive: anger
       xp: 0
       text: >-
-        Ring her at work and ask what she would like you to do.
+        Ring her now and ask what she wants you to do.
       outcome: >-
-        She listens to him crying from a stairwell, helpless, as you half intended. You knew what she would like. It seemed only right that the person who made the rule should suffer some of it.
+        She listens to him crying from a stairwell, helpless, as you half intended. You knew what she wanted. It seemed only right that the person who made the rule should suffer some of it.
 
 - id: slipped-secret
   version: 1
@@ -721,7 +721,7 @@
       motive: fear
       xp: 0
       text: >-
-        Ring the other woman today and impress on her how much it matters.
+        Ring the other woman today and get her word that it goes no further.
       outcome: >-
         She swears again, and on Friday beams at your friend’s glass of water like a lighthouse. You treated being found out as the problem. Your friend walks in as the only person who does not know who knows.
     - id: b
@@ -791,7 +791,7 @@
       motive: wisdom
       xp: 15
       text: >-
-        Shut the journal and hear about the wolves.
+        Finish early, and hear her out about the wolves.
       outcome: >-
         There were six, and one had Grandad’s hat. By the time they are dealt with the house is awake and your half hour has gone. Two hundred mornings of practice were for an occasion of about this kind.
     - id: b
@@ -842,6 +842,6 @@
       motive: anger
       xp: 0
       text: >-
-        Use the evening to search the resale sites for the rings.
+        Take off your coat and spend the evening on the resale sites, looking for the rings.
       outcome: >-
         You look at nine hundred rings, as you did on Sunday. It feels like refusing to be beaten. You have made getting on with life conditional on justice, and so you spend every evening with the burglars.

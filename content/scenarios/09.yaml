@@ -29,7 +29,7 @@
       motive: anger
       xp: 0
       text: >-
-        Match his style from now on.
+        Book the date, and match his style from now on.
       outcome: >-
         He does not notice. You, however, have to keep it up, trimming the warmth out of each message and watching for its effect. You thought you were returning a slight, and have let him change your manners without even trying.
 
@@ -64,7 +64,7 @@
       motive: grief
       xp: 0
       text: >-
-        Kiss her, and come back on a clearer day.
+        Kiss her, go home, and try again on a better day.
       outcome: >-
         She watches Maureen leave and wonders what she said. The clear days are getting further apart, and so will your visits. You judged that she is gone unless she is as she was, while she sat there wanting to chat.
 
@@ -91,7 +91,7 @@
       motive: pride
       xp: 0
       text: >-
-        Put in your share with good grace, and economise next week.
+        Put the fifty-eight on your card with good grace, and spend less next week.
       outcome: >-
         It goes on the overdraft, and you walk to work for nine days resenting people who have no idea. You thought that being seen to count your money would be worse than not having any.
     - id: c
@@ -223,7 +223,7 @@
       motive: craving
       xp: 0
       text: >-
-        Pay the deposit to hold the price while you do more research.
+        Put down the deposit to hold the price, and go on reading.
       outcome: >-
         The research consists of more testimonials, and the deposit becomes a reason to pay the rest. You took the strength of your wish as a kind of evidence. The deadline was designed for someone who would.
     - id: b
@@ -309,7 +309,7 @@
       motive: anger
       xp: 0
       text: >-
-        Give him room, and let him make the next move.
+        Put the phone down and leave the next move to him.
       outcome: >-
         Weeks pass. You have been keeping count of who wrote last, and reading his silence as a comment on you. It has very little to do with you, and he is alone in there with it.
     - id: c
@@ -562,7 +562,7 @@
       motive: fear
       xp: 0
       text: >-
-        Go to the beach, and bring it up again tonight.
+        Spend the day on the beach, and raise the temples again at dinner.
       outcome: >-
         They say maybe tomorrow. You see the temples on a tea towel at the airport. You assumed that a day apart would be taken as a rejection, by people who would have said “Lovely, bring back some peaches.”
 
@@ -581,7 +581,7 @@
       motive: craving
       xp: 0
       text: >-
-        Accept them while the interest lasts, and do the research early in the mornings.
+        Say yes while the interest lasts, and spend the mornings on the research.
       outcome: >-
         The mornings are spent in hotels. The trial goes in late and tells you nothing, and next year’s talk is the same talk. You thought that the applause was the scarce thing, although sowing also comes once a year.
     - id: b
@@ -589,7 +589,7 @@
       motive: temperance
       xp: 20
       text: >-
-        Turn down ten, keep the one for farmers, and block out the season.
+        Turn down all but one, so that you can be in the greenhouse through the season.
       outcome: >-
         Two organisers are put out, and a less qualified person becomes the one they ring. You feel that. By November there is soil under your nails and a result that you did not expect, which is what you went into this for.
     - id: c
@@ -616,9 +616,9 @@
       motive: pride
       xp: 0
       text: >-
-        Stand by him in the meeting, and get to the truth privately at home.
+        Stand by him in the meeting, and get to the truth on the walk home.
       outcome: >-
-        At home he points out that you said yourself it was unproven. The other boy stays away. You heard the charge as one against your family, and your son has learned that the family will supply a defence.
+        On the way he points out that you said yourself it was unproven. The other boy stays away. You heard the charge as one against your family, and your son has learned that the family will supply a defence.
     - id: b
       kind: emotion
       motive: anger

@@ -371,7 +371,7 @@
       motive: anger
       xp: 0
       text: >-
-        Post the medical evidence in the chat, and ask him to stop sharing these things.
+        Put the medical evidence on the chat now, and tell him that he was wrong to pass the video on.
       outcome: >-
         He replies with two more videos, the cousins take sides, and your aunt mutes the group. You saw a chance to settle years of irritation with him, and the person at risk became a point in the argument.
     - id: c
@@ -449,7 +449,7 @@
       motive: fear
       xp: 0
       text: >-
-        Shut the door and wait quietly until he has gone.
+        Shut the door, say nothing and let him ride on.
       outcome: >-
         He stares at you through the glass and rides off, trembling. He was frightened and no threat to you. You treated being blamed as the emergency, and your daughter saw what one does after nearly killing someone.
 
@@ -791,7 +791,7 @@
       motive: pride
       xp: 0
       text: >-
-        Take responsibility, and insist on making up half of what she has lost.
+        Say that the fault was yours, and insist on paying half the loss.
       outcome: >-
         She takes it, uneasily, and now it is official that you were to blame. You hold yourself to a standard that would require second sight, and you never recommend so much as a film again.
     - id: c

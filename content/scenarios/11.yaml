@@ -99,7 +99,7 @@
       motive: anger
       xp: 0
       text: >-
-        Stay at home, and press the theatre until it does the right thing.
+        Stay at home, ring the theatre and insist on the money back.
       outcome: >-
         You spend the first two acts on hold, and the third being sharp with a student in the box office. You knew the terms when you booked. It seemed that a loss this annoying must have a culprit.
 
@@ -433,7 +433,7 @@
       motive: pride
       xp: 0
       text: >-
-        Go for the record, and bring the three on the moment it is safe.
+        Go for the record, and send the three on as soon as the score reaches ten.
       outcome: >-
         The tenth goal comes with ninety seconds left. They run on, touch nothing, and are in the photograph with clean knees. You told yourself that the record was for the children, most of whom had not heard of it.
     - id: b
@@ -519,7 +519,7 @@
       motive: grief
       xp: 0
       text: >-
-        Say of course, and go to the dress rehearsal yourself to keep things simple.
+        Say yes, and go to the afternoon dress rehearsal on your own.
       outcome: >-
         She looks for you on the night, though she knew, and concludes that asking drove you off. You had decided that you were being replaced, and so you vacated the seat.
 
@@ -554,7 +554,7 @@
       motive: wisdom
       xp: 20
       text: >-
-        Sit in on a lesson next door, then teach it her way.
+        Find out how the teacher next door does it, then use her way.
       outcome: >-
         Within ten minutes you see the step that your clever shortcut skips. It is galling, as she has been teaching for two years. The results were information about the teaching, and they came with ten weeks to spare.
 
@@ -616,7 +616,7 @@
       motive: fear
       xp: 0
       text: >-
-        Say sorry, and point her to the information desk.
+        Say sorry, and show her where to find the information desk.
       outcome: >-
         It closed at eight. From the train you see her asking someone else. One man’s lie has become your estimate of everybody, so he has had a good deal more from you than twenty pounds.
     - id: c
@@ -643,7 +643,7 @@
       motive: pride
       xp: 0
       text: >-
-        Leave the place for someone who needs the basics, and tighten up your own routine.
+        Pass the place on to someone who needs the basics, and tighten up your own routine.
       outcome: >-
         You train harder on tablets that you do not understand, and faint on a towpath. Sitting among people who had brought it on themselves seemed like accepting a false charge. Nobody had made one.
     - id: b
@@ -756,7 +756,7 @@
       motive: fear
       xp: 0
       text: >-
-        Stay in today and put up a notice for a new partner.
+        Stay in today, and put a card on the noticeboard for a new partner.
       outcome: >-
         Someone replies in three weeks, who can do some Thursdays. By then seven o’clock has closed over. You believe that you only ever went because you were expected, and have arranged never to test it.
     - id: c
