@@ -82,7 +82,7 @@
   body: |
     As a student he checked his balance every morning with a knot in his stomach, and promised himself that it would stop when he had a salary. Now he has a salary, some savings and a pension, and every morning he checks all three. The knot is the same knot. It used to be about the rent, and now it is about the markets.
 
-    Seneca had seen many people get rich, and reports that it seldom ended their troubles so much as exchanged them. He compares it to moving a sick man from a wooden bed to a golden one. The student’s shortage was real, and the salary cured it. But alongside the shortage he had picked up a belief, that he is always one step from disaster and that only watching prevents it. No deposit reaches that.
+    Seneca is agreeing with a remark of Epicurus, that for many people getting rich only exchanges one set of troubles for another. He compares it to moving a sick man from a wooden bed to a golden one. The student’s shortage was real, and the salary cured it. But alongside the shortage he had picked up a belief, that he is always one step from disaster and that only watching prevents it. No deposit reaches that.
 
     It is useful to know which of the two you are dealing with, since they need different work. A shortage can be stated as a figure. If the figure has been reached more than once, and moved each time, earning more is unlikely to be the answer.
 
