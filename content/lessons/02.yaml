@@ -202,7 +202,7 @@
   body: |
     At the playground, a father stares at his phone while his little girl calls, “Watch me!” for the third time. You have seen eight seconds of his life, and you could write his biography.
 
-    He may be just what he looks like. He may also be reading a message from the hospital, or doing the work that lets him be at a playground on a Wednesday. He may have watched the previous forty descents of that slide. Marcus heard legal cases for much of his reign, with witnesses and documents, and what he took from the experience was how much you need to know before you can be sure of a single act.
+    He may be just what he looks like. He may also be reading a message from the hospital, or doing the work that lets him be at a playground on a Wednesday. He may have watched the previous thirty descents of that slide. Marcus heard legal cases for much of his reign, with witnesses and documents, and still had to remind himself how much you need to know before you can be sure of a single act.
 
     There is no need to invent a touching story for everyone who annoys you. That is only guessing in a nicer direction. It is enough to register the size of your sample. Think of the eight seconds of your own last week that you would least like a stranger to have seen, and how much you would want to explain.
 

@@ -37,7 +37,7 @@
   body: |
     Cloth does not take a colour from one splash. It has to go into the vat repeatedly, and each time it comes out looking much as it did before. Then one day it is blue, and no washing will shift it.
 
-    Two colleagues drive to work together and pass the forty minutes going over who in the office is useless. It is enjoyable, and mostly accurate. But after a year of it, one of them notices that she is doing the same thing at her son’s concert, and in the queue at the baker’s, and alone in the bath. She had thought of it as a topic. It has become the shade in which she sees everyone.
+    Two colleagues drive to work together and pass the journey going over who in the office is useless. It is enjoyable, and mostly accurate. But after a year of it, one of them notices that she is doing the same thing at her son’s concert, and in the queue at the baker’s, and alone in the bath. She had thought of it as a topic. It has become the shade in which she sees everyone.
 
     The word that matters in Marcus’s sentence is *often*. A stray ugly thought does not stain you, and there is no use in fearing it. And since the process is mechanical, it can be run on purpose. He goes straight on to choose some thoughts to steep himself in, which is why his notebook repeats itself so much.
 
@@ -440,7 +440,7 @@
   idea: >-
     The measure of your practice is how you behave, however many lessons you have read.
   body: |
-    A hundred and twenty lessons is a respectable set of weights. You may also have a streak, some notes and a few favourite lines. Epictetus had students who could boast of much more, having worked through whole shelves of difficult Stoic logic, and when they told him so he asked to see their shoulders.
+    A hundred and twenty lessons is a respectable set of weights. You may also have a streak, some notes and a few favourite lines. Epictetus had students who could boast of much more, having worked through many difficult Stoic treatises, and when they told him so he asked to see their shoulders.
 
     So look for the muscle. It will be somewhere unglamorous. The garage rings to say that the car won’t be ready until Friday, and you notice afterwards that you simply asked about the bus. You wanted something in a shop window and then, without any struggle, didn’t. Someone at home has remarked that you seem to be listening. If you wrote down at the start a thing you did not yet know how to handle, that is the place to feel for a difference.
 
