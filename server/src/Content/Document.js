@@ -3,15 +3,18 @@ import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
 import Negotiator from 'negotiator';
 
-const ENCODINGS = ['br', 'gzip', 'identity'];
+const ENCODERS = {
+    br: promisify(brotliCompress),
+    gzip: (json) => promisify(gzip)(json, { level: 9 }),
+    identity: async (json) => Buffer.from(json)
+};
+const ENCODINGS = Object.keys(ENCODERS);
 
 export const hashOf = (text) => createHash('sha256').update(text).digest('hex').slice(0, 16);
 
-/** A route handler for JSON that never changes while the server runs: compressed once, with an ETag. */
-export async function serveDocument(json, { cacheControl, version = hashOf(json) }) {
-    const identity = Buffer.from(json);
-    const [br, gzipped] = await Promise.all([promisify(brotliCompress)(identity), promisify(gzip)(identity, { level: 9 })]);
-    const bodies = { br, gzip: gzipped, identity };
+/** A route handler for JSON that never changes while the server runs: compressed on first use, with an ETag. */
+export function serveDocument(json, { cacheControl, version = hashOf(json) }) {
+    const bodies = {};
     const tag = `"${version}"`;
     const headers = { etag: `W/${tag}`, 'cache-control': cacheControl, vary: 'accept-encoding' };
 
@@ -25,6 +28,8 @@ export async function serveDocument(json, { cacheControl, version = hashOf(json)
         if (encoding !== 'identity') {
             reply.header('content-encoding', encoding);
         }
-        reply.type('application/json; charset=utf-8').send(bodies[encoding]);
+        reply.type('application/json; charset=utf-8');
+        bodies[encoding] ??= ENCODERS[encoding](json).then((body) => (bodies[encoding] = body));
+        return bodies[encoding];
     };
 }

@@ -48,7 +48,8 @@ function readKind(kind, { root, media, quoteIds, faults }) {
 
 /**
  * Reads and checks a content folder.
- * @returns {{ files: { kind: string, name: string, items: object[] }[], items: Record<string, object[]>, mediaRoot: string }}
+ * @returns {{ files: { kind: string, name: string, items: object[] }[], items: Record<string, object[]>,
+ *     media: Map<string, { bytes: number, sha256: string }>, mediaRoot: string }}
  * @throws {ContentError}
  */
 export function loadContent(root = CONTENT_FOLDER) {
@@ -66,5 +67,6 @@ export function loadContent(root = CONTENT_FOLDER) {
         throw new ContentError(context.faults);
     }
     const itemsOf = (kind) => files.filter((file) => file.kind === kind).flatMap((file) => file.items);
-    return { files, items: Object.fromEntries(kinds.map((kind) => [kind, itemsOf(kind)])), mediaRoot };
+    const items = Object.fromEntries(kinds.map((kind) => [kind, itemsOf(kind)]));
+    return { files, items, media: context.media, mediaRoot };
 }
