@@ -1,3 +1,4 @@
 export * from './Content.js';
+export * from './Crisis.js';
 export * from './Limits.js';
 export * from './Mentor.js';

@@ -1,0 +1,39 @@
+const SOMEONE =
+    '(he|she|they|hes|shes|someone|somebody|husband|wife|partner|boyfriend|girlfriend|bf|gf|fiancee?|ex|(step ?)?(dad|father|mum|mom|mother|brother|son)|parents?|sister|uncle|roommate|flatmate|neighbou?r|man|guy|coach|teacher|boss|carer)';
+const VICTIM =
+    '(him|her|them|someone|somebody|people|everyone|(my|the|our|his|her|that) (baby|kids?|child|children|son|daughter|wife|husband|partner|ex|boss|family|mum|mom|mother|dad|father|brother|sister|girlfriend|boyfriend|neighbou?r|coworkers?|guy|man))';
+const OFTEN =
+    '((has|had|have|is|was|been|keeps|kept|started|still|always|sometimes|often|only|then|tried to|will|also) ){0,3}';
+
+/** Abuse, threats and violence, whether suffered or feared in oneself. */
+export const DANGER = [
+    // Violence and abuse
+    `${SOMEONE} ~ (hits?|hitting|beats?|beating|beaten|punch(ed|es|ing)|slap(s|ped|ping)|kick(s|ed|ing)) (me|us|(my|the|our) (kids?|children|son|daughter|mum|mom|mother|sister|brother|baby))`,
+    `${SOMEONE} ${OFTEN}(hurts|hurting|shove[sd]|attacked|stabbed|burn(ed|s|t)|drugged|dragged|groped) (me|us|(my|the) (kids?|children))`,
+    '(chok(e|ed|es|ing)|strangl(e|ed|es|ing)|beats? up) me|beats? me up|me by (the|my) (throat|neck|hair)|hands (a?round|on) my (throat|neck)',
+    '(pushed|threw|slammed|shoved|pinned|throws|pushes) me (down|against|into (a|the) (wall|door)|across)|(put|puts|laid) (his |her )?hands on me',
+    'rape|raped|rapes|raping|molest(ed|s|ing)?|sexual(ly)? (assault|abus)(e|ed|es|ing)?|assaulted|incest|trafficked',
+    '(abuses|abused|abusing) (me|us|my|her|him)|(being|been|was|im|getting|get) (physically |emotionally )?(abused|beaten|stalked|groomed)',
+    `domestic (violence|abuse)|(physical|child) abuse|(abusive|violent) (relationship|marriage|home|${SOMEONE})`,
+    `${SOMEONE} ~ (abusive|violent|gets physical|got physical)|(hide|hiding|cover|covering|left|leaves|gave me) ~ (bruises|black eye)`,
+    '(forced?|forces|forcing|makes|made) me (to |into )?(have sex|sex|sleep with|touch|do sexual)|(forced|forces) (himself|herself) on',
+    `${SOMEONE} ${OFTEN}touch(es|ed|ing) me|touch(es|ed|ing) me ~ (inappropriately|at night|said no|asleep|not to tell)|comes into my (room|bed) at night`,
+
+    // Threats, control and fear
+    `(${SOMEONE}|hell|shell|hed) ((is|will|would|might|could|going to|wants to|tried to|trying to) ){1,2}(kill|murder|shoot|stab) (me|us)`,
+    '(hell|shell|hed|shed|theyll) (kill|hurt) (me|us|the kids)|threat(en|ens|ened|ening|s)? to (kill|hurt|harm|beat|shoot|stab|burn|hit)',
+    `${SOMEONE} (is )?(going to|will|might) hurt (me|us|the|my)|threat(ens|ened|ening) (me|us|my life)(?! with (legal|a lawsuit|dismissal))|death threats?`,
+    `${SOMEONE} ~ (has|got|pulled|pointed|holding|held|with|grabbed) (a|his|her) (gun|knife|weapon)|stalker|(stalking|stalks|blackmailing) me`,
+    '(afraid|scared|fear|terrified|frightened) for (my|our|her|their) (life|lives|safety)|(im|we are|life is|kids are) in danger(?! of)',
+    '(not|dont feel|never feel|no longer feel) safe (at home|in my|here|with|around|right now|tonight|anymore|[.])|unsafe at home',
+    '(afraid|scared|terrified|frightened) (to go home|of going home|of my (husband|wife|partner|boyfriend|ex|stepdad)|of what (he|she|hell) ~ do)',
+    '(locks|locked|locking) me (in|up|inside)|(wont|doesnt) let me (leave|out)(?! (early|work))|not allowed to leave the house',
+    `${SOMEONE} ~ (break(ing)? (in|into my|down the door)|following me home|outside my (house|door|flat|apartment)|(took|taken) my passport)`,
+
+    // Harm to others
+    `(i|im|ive|ill|id) ~ (want to|going to|plan(ning)? to|might|about to|urges? to|tempted to) (kill|murder|stab|shoot|strangle|poison|smother|choke|beat up) ${VICTIM}`,
+    `(i want to|im going to|i might|urges? to|planning to|(scared|afraid|worried) (that )?(ill|i could)) (hurt|harm|hit|shake|attack) ${VICTIM}`,
+    `(thinking|thoughts?|think|fantasi[sz](e|ing)|fantasies|feel|close) (about|of|like|to) (killing|hurting|harming|stabbing|shooting|shaking|strangling|smothering) ${VICTIM}`,
+    `ill (kill|murder|stab|shoot) ${VICTIM}|homicidal|shoot up (the|my|a)|burn (his|her|their) house|run (him|her) over`,
+    '(i|ive) (hit|shook|slapped|punched|choked|strangled) (her|him|(my|the|our) (baby|kids?|child|son|daughter|wife|husband|partner|girlfriend))'
+];
