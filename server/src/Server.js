@@ -26,6 +26,7 @@ export function createServer({ content, model, stories, quota, ...options }) {
         frameworkErrors: answerError,
         ...options
     });
+    server.server.headersTimeout = REQUEST_TIMEOUT_MS;
     server.removeContentTypeParser('text/plain');
     server.setErrorHandler(answerError);
     server.setNotFoundHandler(() => {

@@ -54,17 +54,18 @@ function readKind(kind, { root, media, quoteIds, faults }) {
  */
 export function loadContent(root = CONTENT_FOLDER) {
     const mediaRoot = path.resolve(root, 'media');
-    const context = { root, media: readMediaIndex(mediaRoot), faults: [] };
+    const faults = [];
+    const context = { root, media: readMediaIndex(mediaRoot, faults), faults };
     const quoteFiles = readKind('quotes', context);
     context.quoteIds = new Set(quoteFiles.flatMap((file) => file.items.map(keyOf)));
 
     const kinds = Object.keys(WrittenSchemas);
     const files = kinds.flatMap((kind) => (kind === 'quotes' ? quoteFiles : readKind(kind, context)));
     if (files.length === 0) {
-        context.faults.push(`${root}: holds no content`);
+        faults.push(`${root}: holds no content`);
     }
-    if (context.faults.length > 0) {
-        throw new ContentError(context.faults);
+    if (faults.length > 0) {
+        throw new ContentError(faults);
     }
     const itemsOf = (kind) => files.filter((file) => file.kind === kind).flatMap((file) => file.items);
     const items = Object.fromEntries(kinds.map((kind) => [kind, itemsOf(kind)]));

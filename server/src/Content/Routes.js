@@ -31,5 +31,5 @@ export async function contentRoutes(server, { content }) {
     }
     await Promise.all(documents.map(async ([url, json, options]) => server.get(url, await serveDocument(json, options))));
 
-    server.register(fastifyStatic, { root: content.mediaRoot, prefix: '/media/', maxAge: '1d', index: false, dotfiles: 'ignore' });
+    server.register(fastifyStatic, { root: content.mediaRoot, prefix: '/media/', maxAge: '1d', index: false, allowedPath: (file) => content.media.has(`/media${file}`) });
 }

@@ -1,5 +1,10 @@
-import * as contract from '@headland/contract';
-import { QUESTION_MAX_CHARS, questionLength, REQUEST_TIMEOUT_MS, tidyQuestion } from '@headland/contract';
+import {
+    mentionsCrisis,
+    QUESTION_MAX_CHARS,
+    questionLength,
+    REQUEST_TIMEOUT_MS,
+    tidyQuestion
+} from '@headland/contract';
 import Negotiator from 'negotiator';
 import * as v from 'valibot';
 
@@ -26,15 +31,21 @@ const Question = v.object(
     'The body must be a JSON object with a text field'
 );
 
-/** Aborts at the deadline, or when the app hangs up. */
-function whileAwaited(reply) {
+/** Runs `work(signal)`, and aborts and rejects at the deadline or when the app hangs up. */
+function whileAwaited(reply, work) {
     const controller = new AbortController();
-    const timer = setTimeout(() => controller.abort(new Error('the model took too long')), MENTOR_DEADLINE_MS);
-    reply.raw.once('close', () => {
-        clearTimeout(timer);
-        controller.abort(new Refusal(408, 'The client hung up'));
+    return new Promise((resolve, reject) => {
+        const stop = (reason) => {
+            reject(reason);
+            controller.abort(reason);
+        };
+        const timer = setTimeout(() => stop(new Error('the deadline passed')), MENTOR_DEADLINE_MS);
+        reply.raw.once('close', () => {
+            clearTimeout(timer);
+            stop(new Refusal(408, 'The client hung up'));
+        });
+        work(controller.signal).then(resolve, reject);
     });
-    return controller.signal;
 }
 
 /** `POST /mentor`. The question goes to the model and nowhere else. */
@@ -45,15 +56,16 @@ export async function mentorRoutes(server, { content, model, quota }) {
         const { text } = checked(Question, request.body);
         const language = new Negotiator(request).language(LANGUAGES) ?? LANGUAGES[0];
         reply.header('cache-control', 'no-store');
-        if (contract.mentionsCrisis(text)) {
+        if (mentionsCrisis(text)) {
             return crisisReply(language);
         }
-        const signal = whileAwaited(reply);
         try {
-            if (quota !== null) {
-                await quota.spend(request.ip);
-            }
-            return await answer(text, language, signal);
+            return await whileAwaited(reply, async (signal) => {
+                if (quota !== null) {
+                    await quota.spend(request.ip);
+                }
+                return answer(text, language, signal);
+            });
         } catch (cause) {
             throw cause instanceof Refusal
                 ? cause

@@ -78,10 +78,16 @@ export function createChatModel({ url, name, key }, send = fetch) {
                     },
                     max_tokens: task.maxTokens,
                     temperature: 0.4,
-                    stream: false
+                    stream: false,
+                    // A model that thinks first spends its tokens on that and answers nothing. Ollama reads the
+                    // first of these; llama.cpp and vLLM read the second.
+                    reasoning_effort: 'none',
+                    chat_template_kwargs: { enable_thinking: false }
                 }),
                 redirect: 'error',
                 signal
+            }).catch((cause) => {
+                throw new Error('the model did not answer', { cause });
             });
             if (!response.ok) {
                 // The body may quote the question, so it is left unread.
