@@ -82,7 +82,7 @@
   body: |
     The car makes a new noise. It is probably the gearbox, and then it will not be worth repairing, and then you will not be able to get to the early shift, and then they will let you go. Within two sets of traffic lights you are living in your sister’s box room.
 
-    No single step felt like a leap, which is how the trick is done. Each picture is only possible, but once painted it is treated as settled and becomes the ground for the next. Five maybes in a row arrive looking like one certainty. Epictetus advises refusing the tour at the start, since the further you go the harder it is to get off.
+    No single step felt like a leap. Each picture is only possible, but once painted it is treated as settled and becomes the ground for the next. Five maybes in a row arrive looking like one certainty. Epictetus advises refusing the tour at the start, since the further you go the harder it is to get off.
 
     He also knows that a mind cannot simply be told to show nothing. So he offers a substitution, and the kind matters. A picture of everything turning out fine will be shouted down at once. He asks for something admirable: yourself, say, at the garage, asking sensible questions and hearing the price without drama. Fear cannot call that unrealistic, because it is the one part of the future you are able to supply.
 
@@ -185,7 +185,7 @@
   idea: >-
     In a crisis you will do whatever you have practised, so practise while nothing is wrong.
   body: |
-    Roman soldiers dug earthworks in peacetime, with no enemy within a hundred miles. Seneca points to them because the labour looks so pointless, and because it is the reason they could do it on the day when it mattered.
+    Roman soldiers dug earthworks in peacetime, with no enemy in sight. Seneca points to them because the labour looks so pointless, and because it is the reason they could do it on the day when it mattered.
 
     Fright makes people stupid for a while. Fingers thicken, and a person can forget their own postcode. What survives is whatever has been done so often that it needs no thought. When a diner starts choking in a restaurant, the waiter who steps forward is probably as frightened as everyone else. He happens to have spent a dull Wednesday in a training room with a plastic torso, and his arms remember. From the outside, this is indistinguishable from courage, and it may be what much of courage consists of.
 
@@ -204,9 +204,9 @@
 
     A solicitor has wanted for years to move to a job at an advice centre, on two-thirds of her pay. Whenever she gets close, a cold feeling tells her that she could not live like that. So for one month she does. She moves the difference out of reach, takes the bus, cooks lentils and turns down a weekend away. Some of it is tedious, and she misses one thing badly that she had not expected to miss. Most of the time she forgets that the experiment is running.
 
-    Whatever she now decides, she will be deciding about something she knows. The question in the quote has to be asked on the spot, in the middle of the plain dinner, where the fear can be compared with its object.
+    Whatever she now decides, she will be deciding about something she knows.
 
-    **Today:** Choose one comfort you are afraid of losing and, if it is safe to, live without it until tomorrow. At the worst moment, ask Seneca’s question and note your honest answer.
+    **Today:** Choose one comfort you are afraid of losing and, if it is safe to, live without it until tomorrow. At the worst moment, ask, “Is this what I was afraid of?”
 
 - day: 165
   module: Fear and Courage
@@ -219,7 +219,7 @@
 
     Fear’s list has no bottom. A mother whose son is off on his first trip abroad has made sure of the insurance, the address of the hostel and the spare bank card. Those were useful. Now she is following the aircraft across a map, reading the crime figures for Lisbon and looking to see when he was last online. These feel like more of the same, yet none of them makes him safer by a hair. They are done to get a moment’s relief, and the relief wears off a little faster each time.
 
-    One question separates the two kinds: could what I find lead me to do anything? If so, it is a precaution, and deserves to be done once and well. If it could not, she is trying to steer from the passenger deck. She is allowed to go to bed. The pilot is not relying on her.
+    One question separates the two kinds: could what I find lead me to do anything? If so, it is a precaution, and deserves to be done once and well. If it could not, she is trying to steer from the passenger deck. She can go to bed.
 
     **Today:** For something you are anxious about, write the complete list of precautions a sensible person would take. Do any that are outstanding, then draw a line underneath and sign it.
 
@@ -354,7 +354,7 @@
 
     Epictetus asks what has changed, since the musician’s skill came into the theatre with him. The answer is that he has taken on another job. He has studied singing for years, but he is now also trying to operate the minds of several thousand people, an art in which he has had no lessons because there are none. Of course he feels unqualified. Half his attention has gone out into the seats to see how he is doing, which leaves only half for the song.
 
-    You can resign from the second job. The first is quite enough: there are three things about your sister that these people ought to know, and the ones at the back need to be able to hear. That is a matter of handing something over, and it can be done with a shaking hand. A trembling voice has never yet stopped a room from understanding that someone is loved.
+    You can resign from the second job. The first is quite enough: there are three things about your sister that these people ought to know, and the ones at the back need to be able to hear. That is a matter of handing something over, and it can be done with a shaking hand.
 
     **Today:** Before you next speak in front of anyone, even two colleagues, write down what you want them to have by the end. Whenever you start wondering how you are coming across, return to that.
 
@@ -367,7 +367,7 @@
   body: |
     Certain people take twenty years off your age. A head teacher, a consultant or the owner of the company says “Yes?” without looking up, and you hear yourself apologising for existing. Afterwards, on the stairs, you remember what you went in to say.
 
-    Epictetus had been a slave in the household of one of Nero’s secretaries, and had seen what the presence of power does to people. His remedy is quick enough to use outside the door. Socrates talked to generals exactly as he talked to anybody, with courtesy and a great many questions. He was neither crawling nor defiant, because it had not occurred to him that rank had any bearing on whether a thing was true. What would he do in there?
+    Epictetus had been a slave in the household of one of Nero’s secretaries, and had seen what the presence of power does to people. His remedy is quick enough to use outside the door. Socrates talked to generals exactly as he talked to anybody, with courtesy and a great many questions. Rank, to him, had no bearing on whether a thing was true. What would he do in there?
 
     The question works because you already know the answer. Fear had hidden your knowledge of how to behave, and thinking about someone else gets round it. Your model need not be Greek. An aunt who was never impressed by anyone will do very well. She would take the chair, for a start, and she would say, “I didn’t follow that. Would you go over it again?”
 
@@ -397,7 +397,7 @@
   body: |
     There is a kind of cowardice that does the right thing and then hides it. A man who has stopped drinking tells his friends that he is on antibiotics. He has now been on them since February. Others slip away to pray under cover of a phone call, or invent a dentist in order to see their child’s school play.
 
-    Epictetus offers a fork with no third prong. Either the act is wrong, in which case concealment does not mend it, or it is right, in which case the critics are mistaken and you are arranging your life around an error. The cover story has a cost, too. Each time he tells it, the man hears himself treat the best decision he has made in years as something shameful, and part of him takes note.
+    Epictetus allows two possibilities. Either the act is wrong, in which case concealment does not mend it, or it is right, in which case the critics are mistaken and you are arranging your life around an error. The cover story has a cost, too. Each time he tells it, the man hears himself treat his best decision in years as something shameful, and part of him takes note.
 
     You are entitled to privacy, and where being open would put you in danger, discretion is plain good sense. But usually all that threatens is a raised eyebrow and a minute’s teasing. No announcement is called for. “I’ve stopped, actually” is enough, and there is quite often someone at the table who has been wanting to say the same.
 
@@ -414,7 +414,7 @@
 
     All nine will go home having done nothing wrong, as they would put it. Marcus will not allow himself that comfort. For the Stoics courage was never a private achievement, like a cold bath. Its use is to make justice possible at moments when justice is embarrassing, and fear does most of its damage through things that decent people leave undone.
 
-    What is needed is generally smaller than we imagine. Nobody has to confront the man. One passenger could say to the girl, “There’s a seat here if you’d like it,” or have a word with the driver. Once one person moves, the others nearly always find that they can. They were all waiting for the same signal.
+    What is needed is generally smaller than we imagine. Nobody has to confront the man. One passenger could say to the girl, “There’s a seat here if you’d like it,” or have a word with the driver. Once one person moves, the others nearly always find that they can.
 
     **Today:** Recall a time you stayed silent and wished you had not. Work out the smallest safe thing you could have said to the person on the receiving end, and learn that sentence by heart.
 
@@ -429,7 +429,7 @@
 
     They look like opposites, the weak response and the strong one. Marcus says that the people who take them are equally deserters from their post. Both exits lead away from the same unbearable spot, where you go on loving someone while they are disappointed in you. Many of us can only say no by first working up a temper, and that temper is fear as well, in heavier boots.
 
-    Staying at the post sounds unremarkable. “I know you’re sad about it, and I’m sorry. We’re staying here this year. I’d love to come in February.” You may have to say it three times, without adding new reasons and without letting it get colder. It will be uncomfortable, and the discomfort is no sign that you are doing it wrong.
+    Staying at the post sounds unremarkable. “I know you’re sad about it, and I’m sorry. We’re staying here this year. I’d love to come in February.” You may have to say it three times, without adding new reasons and without letting it get colder.
 
     **Today:** Prepare a refusal you need to give, in two sentences: one that states the decision and one that shows you care about the person. Deliver it, or practise until both sound equally true.
 
@@ -444,6 +444,6 @@
 
     Epictetus’s challenge to the heavens sounds like bravado until you notice the order of his instructions. First look at what you have. Only *when you have looked* do you say the bold thing. Fear carries out a very thorough survey of the threat and never gets round to the other half of the comparison.
 
-    A man about to become a father at fifty can list everything that might go wrong. Asked what he brings, he has to think. Well, he nursed his own father for a year on broken sleep. He has been short of money and found a way. He knows how to ask for advice, he can be laughed out of a mood, and he has a sister who would come at any hour. None of this was secret. He had just never seen it written in one place.
+    A man about to become a father at fifty can list everything that might go wrong. Asked what he brings, he has to think. Well, he nursed his own father for a year on broken sleep. He has been short of money and found a way. He knows how to ask for advice, he can be laughed out of a mood, and he has a sister who would come at any hour.
 
     **Today:** Write your largest remaining fear on the left of a page. On the right, list everything you would bring to it: experience, qualities, people and anything learned this month. Keep going until the right side is longer.
