@@ -249,7 +249,7 @@
 
     Epictetus wants to take the doctor off the judge’s bench. She is not deciding anything about you. Whatever is going on in your body was already going on in the car park, and the only change in this room is that you get to know about it, along with someone who may be able to help. His warning against being overjoyed is part of the same thought. If good results are a pardon, then you will be back in the dock at every check-up for the rest of your life.
 
-    You will probably be nervous anyway. It helps to give yourself a job, and the job is that of a reporter. What exactly has been found? What are the choices? What happens next, and when? A person with a pen in their hand and three questions to get through is taking part in a conversation.
+    You will probably be nervous anyway. It helps to give yourself the job of a reporter. What exactly has been found? What are the choices? What happens next, and when? A person with a pen in their hand and three questions to get through is taking part in a conversation.
 
     **Today:** Think of an appointment, review or inspection that you are nervous about or have put off. Write the three questions you want answered by the end, and book it if you have not.
 
