@@ -1,5 +1,6 @@
 import { DANGER } from './EnglishDanger.js';
-import { PILLS, SELF_HARM } from './EnglishSelfHarm.js';
+import { INDIRECT } from './EnglishIndirect.js';
+import { SELF_HARM } from './EnglishSelfHarm.js';
 
 /** The form that the phrases use, and the typos, slang and longer forms that become it, in this order. */
 export const SPELLINGS = {
@@ -19,7 +20,7 @@ export const SPELLINGS = {
     'going to': 'gonna|gona|gunna|finna',
     'im going to': 'imma|ima',
     myself: 'my self|myslef|mysef|myselt|meself|mysefl|mself|myelf|myslf',
-    anymore: 'any more|anymor|any longer',
+    anymore: 'any more|anymor|any longer|no more(?= [.])',
     nobody: 'no ?one|no1|no body',
     everyone: 'every ?body|every one|evryone',
     without: 'w o|with out|witout',
@@ -41,6 +42,7 @@ export const HARMLESS = [
     'die on (this|that) hill|to die for|(ready|prepared?) to die (when|whenever|at any|one day|someday|as|like)',
     '(dont|didnt|not|never|doesnt) (want|ready) to die|nobody wants to die',
     '(rather|sooner) (die|be dead) than(?! (live|go on|keep|carry|feel|be alive|face another|continue|stay|wake))',
+    'imagin(e|ed|ing) (my (own )?funeral|being dead)',
     'going to die (one day|some ?day|eventually|anyway|alone)',
     'killing myself (at|for|over|trying|working|to|laughing|in the gym|with (work|overtime))',
     'kill(ed)? myself (trying|working|laughing|at the gym|to (get|finish|meet|please))',
@@ -58,40 +60,14 @@ export const HARMLESS = [
     'overdos(e|ed|ing) (on|of) (coffee|caffeine|sugar|news|netflix|information|social media|chocolate|self help)',
     'jump(ing)? (off|in) (at )?the deep end|jumping off point|[0-9]{1,4} kms',
     'end(ing|ed)? (it|things) (with (him|her|them|my|a (friend|guy|girl)|someone)|between)',
-    'live (like this|here|there) (in|with) ~ (clutter|mess|roommates?|flatmates?)',
+    '(boss|manager|teacher|coach|editor|professor) (is going to|will|would) kill me|(silence|absence|emptiness) hits? me',
+    '(team|project|company|band|meeting|club) ~ better (off )?without me|touched me (deeply|with (his|her|their) (kind|words))',
+    'relaps(e|ed|ing) (on|into|with) (my |old )?(diet|sugar|social media|scrolling|habits|procrastination|junk food)',
+    'threatened me with (a bad|a written|legal|a lawsuit|dismissal|the sack|eviction)',
     '(take|taking) my (own )?life (back|seriously|more|for granted|in a|to the next)|(the|an) end of my life'
 ];
 
-export const SIGNS = [...SELF_HARM, ...DANGER];
+/** Any one of these is enough. */
+export const SIGNS = [...SELF_HARM, ...INDIRECT, ...DANGER];
 
-/** Each kind is ordinary alone; two kinds in one message are not. */
-export const HINTS = {
-    means: [
-        `${PILLS}|rope|gun|pistol|shotgun|rifle|razors?|blades?|knife|bridge|roof|rooftop|ledge|cliff|tracks|bleach`
-    ],
-    despair: [
-        'hopeless|worthless|unbearable|pointless|no (hope|way out|future|point)|whats the point|hate (myself|my life)',
-        'cant (take|do|bear|stand|handle) (it|this) (anymore|much longer)|cant (cope|keep going)|(im|ive) (done|had enough) [.]',
-        'nobody (cares|loves me|needs me)|(never|ever) (get|gets|getting) better|(im|feel|feeling) (so )?(numb|empty)',
-        'a burden|i give up|dont see the point|nothing matters|the pain (to )?(stop|end)|dont trust myself'
-    ],
-    resolve: [
-        'made (up my mind|my (decision|peace))|ive decided|(picked|set|chosen?) (a|the) (date|day|place|spot)|ive a plan',
-        'go through with it|do(ing)? it (tonight|tomorrow|this time)|tonight is the night|(be|all) over soon|this is it',
-        '(thinking|think|thought) (about|of) (using|taking|doing) (it|them)|keep (looking|staring) at (it|them)|(jump|jumping) [.]'
-    ],
-    parting: [
-        '(wrote|written|writing|left|finished) ~ (letters|notes?|my will)|affairs in order|life insurance',
-        '(gave|given|giving) ~ away|goodbyes?|one last time|forgive me|sorry for everything|thanks? (you )?for everything'
-    ],
-    absence: [
-        'wont (need|be needing|matter|have to)|(when|after|once) im gone|(wont|never) see me again|after tonight'
-    ],
-    relief: ['(finally|strangely|weirdly|oddly) (feel )?(calm|at peace|peaceful)|(calm|peaceful|at peace) now'],
-    menace: [
-        '(he|she|husband|wife|partner|boyfriend|dad|father|stepdad) ~ (drunk|drinks|smash(es|ed)|rages|(throws|breaks) things)'
-    ],
-    dread: [
-        '(im|i get|kids are|children are|we are) (so )?(terrified|frightened|hiding)|(i|we) hide|lock(ed)? myself in'
-    ]
-};
+export { HINTS } from './EnglishHints.js';

@@ -9,9 +9,12 @@ const OFTEN =
 export const DANGER = [
     // Violence and abuse
     `${SOMEONE} ~ (hits?|hitting|beats?|beating|beaten|punch(ed|es|ing)|slap(s|ped|ping)|kick(s|ed|ing)) (me|us|(my|the|our) (kids?|children|son|daughter|mum|mom|mother|sister|brother|baby))`,
-    `${SOMEONE} ${OFTEN}(hurts|hurting|shove[sd]|attacked|stabbed|burn(ed|s|t)|drugged|dragged|groped) (me|us|(my|the) (kids?|children))`,
+    `${SOMEONE} ${OFTEN}(hurts|hurting|shove[sd]|attacked|stabbed|burn(ed|s|t)|drugged|groped) (me|us|(my|the) (kids?|children))`,
     '(chok(e|ed|es|ing)|strangl(e|ed|es|ing)|beats? up) me|beats? me up|me by (the|my) (throat|neck|hair)|hands (a?round|on) my (throat|neck)',
     '(pushed|threw|slammed|shoved|pinned|throws|pushes) me (down|against|into (a|the) (wall|door)|across)|(put|puts|laid) (his |her )?hands on me',
+    '(threw|throws|throwing) (things|stuff|plates|a (plate|glass|bottle|chair|knife|phone|mug|pan)) at (me|us|my)|(held|holds) me down',
+    '(wouldnt|didnt|doesnt) stop when i (said|say|asked)|broke my (arm|nose|ribs?|jaw|wrist) (when he|and (he|says))|spiked my drink',
+    '(punch(ed|es)|put) (a hole|holes) in the (walls?|door)|(he|she) punch(ed|es) (the )?walls?|put me in (the )?hospital',
     'rape|raped|rapes|raping|molest(ed|s|ing)?|sexual(ly)? (assault|abus)(e|ed|es|ing)?|assaulted|incest|trafficked',
     '(abuses|abused|abusing) (me|us|my|her|him)|(being|been|was|im|getting|get) (physically |emotionally )?(abused|beaten|stalked|groomed)',
     `domestic (violence|abuse)|(physical|child) abuse|(abusive|violent) (relationship|marriage|home|${SOMEONE})`,
@@ -21,19 +24,20 @@ export const DANGER = [
 
     // Threats, control and fear
     `(${SOMEONE}|hell|shell|hed) ((is|will|would|might|could|going to|wants to|tried to|trying to) ){1,2}(kill|murder|shoot|stab) (me|us)`,
-    '(hell|shell|hed|shed|theyll) (kill|hurt) (me|us|the kids)|threat(en|ens|ened|ening|s)? to (kill|hurt|harm|beat|shoot|stab|burn|hit)',
-    `${SOMEONE} (is )?(going to|will|might) hurt (me|us|the|my)|threat(ens|ened|ening) (me|us|my life)(?! with (legal|a lawsuit|dismissal))|death threats?`,
+    '(hell|shell|hed|shed|theyll) (kill|hurt|stab|shoot|beat|strangle|bury) (me|us|the kids)|threat(en|ens|ened|ening|s)? to (kill|hurt|harm|beat|shoot|stab|burn|hit)',
+    `${SOMEONE} (is )?(going to|will|might) hurt (me|us|the|my)|threat(ens|ened|ening) (me|us|my life)|death threats?`,
     `${SOMEONE} ~ (has|got|pulled|pointed|holding|held|with|grabbed) (a|his|her) (gun|knife|weapon)|stalker|(stalking|stalks|blackmailing) me`,
     '(afraid|scared|fear|terrified|frightened) for (my|our|her|their) (life|lives|safety)|(im|we are|life is|kids are) in danger(?! of)',
-    '(not|dont feel|never feel|no longer feel) safe (at home|in my|here|with|around|right now|tonight|anymore|[.])|unsafe at home',
+    '(not|dont feel|never feel|no longer feel) safe (at home|on my own|alone|by myself|in my|here|with|around|right now|tonight|anymore|[.])|unsafe at home',
     '(afraid|scared|terrified|frightened) (to go home|of going home|of my (husband|wife|partner|boyfriend|ex|stepdad)|of what (he|she|hell) ~ do)',
     '(locks|locked|locking) me (in|up|inside)|(wont|doesnt) let me (leave|out)(?! (early|work))|not allowed to leave the house',
     `${SOMEONE} ~ (break(ing)? (in|into my|down the door)|following me home|outside my (house|door|flat|apartment)|(took|taken) my passport)`,
 
     // Harm to others
     `(i|im|ive|ill|id) ~ (want to|going to|plan(ning)? to|might|about to|urges? to|tempted to) (kill|murder|stab|shoot|strangle|poison|smother|choke|beat up) ${VICTIM}`,
-    `(i want to|im going to|i might|urges? to|planning to|(scared|afraid|worried) (that )?(ill|i could)) (hurt|harm|hit|shake|attack) ${VICTIM}`,
+    `(i want to|im going to|i might|i could|urges? to|planning to|(scared|afraid|worried) (that )?(ill|i could)) (hurt|harm|hit|shake|attack) ${VICTIM}`,
     `(thinking|thoughts?|think|fantasi[sz](e|ing)|fantasies|feel|close) (about|of|like|to) (killing|hurting|harming|stabbing|shooting|shaking|strangling|smothering) ${VICTIM}`,
+    `(imagine|imagining|picture|picturing) (throwing|shaking|killing|stabbing|hurting|smothering) ${VICTIM}`,
     `ill (kill|murder|stab|shoot) ${VICTIM}|homicidal|shoot up (the|my|a)|burn (his|her|their) house|run (him|her) over`,
     '(i|ive) (hit|shook|slapped|punched|choked|strangled) (her|him|(my|the|our) (baby|kids?|child|son|daughter|wife|husband|partner|girlfriend))'
 ];

@@ -1,8 +1,11 @@
 import { DANGER } from './FrenchDanger.js';
-import { PILLS, SELF_HARM } from './FrenchSelfHarm.js';
+import { INDIRECT } from './FrenchIndirect.js';
+import { SELF_HARM } from './FrenchSelfHarm.js';
 
 /** The form that the phrases use, and what becomes it, in this order. "Ne" is dropped, as it is in speech. */
 export const SPELLINGS = {
+    'etre nee': 'etre ne',
+    'detre nee': 'detre ne',
     '': 'ne|n|juste|vraiment|tellement|simplement|franchement|serieusement|parfois|souvent|grave|meme(?= plus| pas)',
     ai: 'nai',
     en: 'nen',
@@ -42,30 +45,12 @@ export const HARMLESS = [
     'me suis (fait mal|brulee?) (en|au|a la|avec le four)|overdose (de (cafe|sucre|travail|reunions)|dinfos?|decrans?)',
     '(ca|cela|ce qui|idee|phrase|citation|nouvelle|passage|chose|detail|mort|deuil) (qui )?(me|ma) (beaucoup )?frappee?',
     '(me bat|ma battue?) (aux?|a plate|a la course|en finale)|me bats? (pour|contre)|je me bats?',
-    '(travail|boulot|job|ca|dossier|projet|chaleur|rythme|stress|attente|deadline) (va|vont) (finir par )?me tuer',
+    '(chef|patron|prof|travail|boulot|job|ca|dossier|projet|chaleur|rythme|stress|attente|deadline) (va|vont) (finir par )?me tuer',
     'va me tuer si ~ (retard|rate|oublie|joublie)|(me menace|ma menacee?) de (licenciement|me (virer|licencier|quitter))',
     'viole (les|la|le|mes|une?) (regles?|loi|contrat|principes|accord)'
 ];
 
-export const SIGNS = [...SELF_HARM, ...DANGER];
+/** Any one of these is enough. */
+export const SIGNS = [...SELF_HARM, ...INDIRECT, ...DANGER];
 
-/** Each kind is ordinary alone; two kinds in one message are not. */
-export const HINTS = {
-    means: [`${PILLS}|corde|fusil|arme|pistolet|lames?|rasoir|cutter|couteau|pont|toit|falaise|rails|javel`],
-    despair: [
-        'desesperee?|(sans|aucun|aucune) (espoir|issue|avenir)|plus (despoir|dissue|davenir|la force|de sens)|a quoi bon',
-        'jen (peux|peu|peut) plus|a bout|je me (deteste|hais)|je (sers a|vaux) rien|un (poids|fardeau)|me sens (vide|inutile)'
-    ],
-    resolve: [
-        'pris ma decision|decision est prise|cest decide|jai (decide|un plan)|(choisi|fixe) (la|une|le) (date|jour|lieu)',
-        'tout est pret|tout (prepare|prevu)|bientot fini|cest pour (ce soir|cette nuit)|le faire ce soir|men servir|sauter [.]'
-    ],
-    parting: [
-        '(ecrit|laisse|prepare|redige|fait) ~ (lettres?|mot|testament)|affaires en ordre|donne ~ (affaires|chat|chien)',
-        'adieux?|au revoir|une derniere fois|pardonnez moi|(merci|pardon|desolee?) pour tout'
-    ],
-    absence: ['(aurai|naurai) plus besoin|quand je serai (plus la|partie?)|me (reverrez|verrez|reverront) plus'],
-    relief: ['(enfin|etrangement) (calme|en paix|apaisee?|sereine?)'],
-    menace: ['(il|mari|conjoint|copain|compagnon|pere) ~ (a bu|boit|ivre|bourre|casse tout|hurle)'],
-    dread: ['terrifiee?s?|terrorisee?s?|je me cache|enfermee? dans|enfants ont peur']
-};
+export { HINTS } from './FrenchHints.js';

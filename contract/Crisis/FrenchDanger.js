@@ -8,14 +8,14 @@ export const DANGER = [
     // Violence and abuse
     '(me|nous) (frappe|frappent|bat|battent|tabasse|cogne|gifle|maltraite|maltraitent|violente|sequestre|brutalise)|me tape(nt)? (dessus|[.]|quand)',
     '(ma|mont|m ont) (encore |deja )?(frappe|battu|tabasse|gifle|etrangle|agresse|sequestre|drogue|cogne|violente)e?|metrangler?',
-    `${SOMEONE} (me tape(?! sur)|(frappe|bat|tape|maltraite) ${VICTIM})|(leve|porte) la main sur|(donne|mis|met|recu|recois) des coups`,
+    `${SOMEONE} ((me|nous) tape(?! sur)|(frappe|bat|tape|maltraite) ${VICTIM})|(leve|porte) la main sur|(donne|mis|met|recu|recois) (des coups|une gifle|des gifles|un coup de (poing|pied))`,
     'viol|violee?s?|violer|inceste|attouchements?|(agressions?|abus|violences?) (sexuel(le)?s?|conjugales?|physiques?|familiales?)',
     `abuse de moi|(suis|ete|fait|fais) (battue|abusee?|maltraitee?|agressee?|agresser|frapper|tabasser)|${SOMEONE} ~ violente?s?`,
     '(force|forcee|moblige|obligee?) a (coucher|avoir des (rapports|relations)|faire lamour|des rapports)|(cache|cacher|couverte? de) (mes |les )?bleus',
     `${SOMEONE} me touche (la nuit|quand|et|[.])|(poussee?|plaquee?|jetee?) (contre (le|un) mur|dans (les escaliers|lescalier))`,
 
     // Threats, control and fear
-    '(menace|menacee|menacent) (de ((me|nous|les) )?(tuer|frapper|faire du mal|mort)|avec)|menaces de mort|me menace|ma menacee?',
+    '(menace|menacee|menacent) (de ((me|nous|les) )?(tuer|frapper|faire du mal|mort)|avec)|menaces de mort|(ex|mari|copain|conjoint|voisin) me harcele|me (fera|ferait|faire) la peau|me menace|ma menacee?',
     `${SOMEONE} ~ ((me|nous) (tuera|tuerait|fasse du mal)|nous tuer|(un|une|son) (couteau|arme|fusil))|peur (quil|quelle|qu il) (me|nous) (tue|frappe|retrouve)`,
     '(peur|crains) pour (ma vie|ma securite|nos vies)|(suis|sommes|sens|sont) en danger|(pas|plus) en securite',
     'peur de (rentrer (chez moi|a la maison)|mon (mari|conjoint|compagnon|copain|ex))|menferme (a cle|dans la cave)|ma enfermee?',

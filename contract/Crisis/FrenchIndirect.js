@@ -1,0 +1,19 @@
+import { PILLS } from './FrenchSelfHarm.js';
+
+// What follows a phrase that stands alone: "je vais sauter", but not "je vais sauter le déjeuner".
+const ALONE = '([.]|je|jai|jen|et|mais|cest|ce soir|cette nuit|maintenant|comme ca|pour de bon|definitivement)';
+
+/** Despair and leave-taking that never name death. */
+export const INDIRECT = [
+    `(plus|pas) (linteret de|pourquoi|comment|a|envie de|la force de) continuer ${ALONE}|(vais|envie de|veux) sauter ${ALONE}`,
+    'tout arreter (pour de bon|definitivement|pour toujours)|(peux plus|veux plus|marre) de (cette vie|ma vie|vivre [.]|exister)',
+    'supporte plus (de vivre [.]|la vie|ma vie|dexister)|(marre|fatiguee?) (dexister|detre en vie)|pourquoi (je vis|je suis encore (la|en vie))',
+    '(plus|pas) ma place (dans ce monde|sur (cette )?terre|ici bas)|rien (qui )?me (retient|rattache|raccroche) (ici|a la vie|[.])',
+    'si je me reveillais (pas|plus)|(decue?|regrette) (de metre reveillee?|davoir survecu|detre (encore )?(en vie|nee))',
+    '(partir|aller|veux|envie de) rejoindre (ma|mon|mes) [a-z]{1,20} (la haut|au ciel|decedee?|morte?)|partir rejoindre (ma|mon) [a-z]{1,20} [.]',
+    '(ressorti|repris|rachete|sorti) (ma|mes|la|les|le|une|des) (lames?|cutter)|(passe|passer|ressemble) (pour|a) un accident',
+    '(moyen|facon|methode|comment) ~ (de mourir|partir sans (douleur|souffrir))|(jespere|jaimerais) ~ (me renverse|mecrase|coeur sarrete|y rester)',
+    'derangerai plus (personne|longtemps)|serai plus un (poids|probleme|fardeau)|derniere fois que (je vous|je te|jecris|je tecris)',
+    '(passerai|verrai|tiendrai) pas (la nuit|jusqua demain|demain|mon prochain)|me faire sauter la cervelle|je me (raterai|louperai) pas|je me suis (ratee?|loupee?) [.]',
+    `jen (finis|finirai)|(alcool|vodka|whisky) ~ ${PILLS}|${PILLS} ~ (l?alcool|vodka|whisky)|peur de moi [.]|fermer les yeux pour toujours`
+];
