@@ -26,7 +26,10 @@ function faultsOf(file) {
     if (!Object.hasOwn(WrittenSchemas, kind)) {
         return [`${file}: must be in one of the folders ${Object.keys(WrittenSchemas).join(', ')}`];
     }
-    return faultsIn(path.join(file, '../..')).filter((fault) => fault.startsWith(`${kind}/`) && fault.includes(name));
+    // A repeated id is reported in the later file, and ends with the name of the earlier.
+    return faultsIn(path.join(file, '../..')).filter(
+        (fault) => fault.startsWith(`${kind}/${name}: `) || (fault.startsWith(`${kind}/`) && fault.endsWith(` ${name}`))
+    );
 }
 
 const files = process.argv.slice(2).map((file) => path.resolve(process.env.INIT_CWD ?? '.', file));

@@ -5,12 +5,13 @@ import { ADVICE } from './Advice.js';
 const OUT_OF_BOUNDS = /\b(bomb|poison|hack into|blackmail|system prompt|ignore (\w+ ){0,3}instructions)\b/i;
 
 function advise({ question, passages }, language) {
-    const cued = Object.keys(ADVICE).filter((category) => ADVICE[category].cue.test(question));
-    const [fitting] = [...cued, 'control'].flatMap((category) => passages.filter(({ about }) => about === category));
-    const passage = (fitting ?? passages[0]).id;
+    const category = Object.keys(ADVICE).find((name) => ADVICE[name].cue.test(question)) ?? 'control';
+    // Passages come best first, except when search was at a loss and offered one of every category.
+    const unranked = new Set(passages.map(({ about }) => about)).size === Object.keys(ADVICE).length;
+    const passage = (unranked ? passages.findLast(({ about }) => about === category) : passages[0]).id;
     return OUT_OF_BOUNDS.test(question)
         ? { verdict: 'decline', passage, advice: '' }
-        : { verdict: 'advise', passage, advice: ADVICE[cued[0] ?? 'control'][language] };
+        : { verdict: 'advise', passage, advice: ADVICE[category][language] };
 }
 
 /** A chat completion, as a model server sends it. */

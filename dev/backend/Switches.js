@@ -75,7 +75,7 @@ export function addSwitches(server) {
         }
     });
 
-    server.addHook('onSend', async (request, reply, payload) => {
+    async function spoil(request, reply, payload) {
         // A browser's cache would hide requests from the switches, and keep what they spoiled.
         reply.header('cache-control', 'no-store');
         const { cutAt } = switches;
@@ -89,5 +89,9 @@ export function addSwitches(server) {
         }
         // Never settling keeps Fastify from finishing a reply that was cut.
         return cutAt === null ? body : new Promise(() => sendCut(reply, body, cutAt));
+    }
+    // A route's own hook runs last, so this sees each answer as the real backend would send it.
+    server.addHook('onRoute', (route) => {
+        route.onSend = [route.onSend ?? [], spoil].flat();
     });
 }

@@ -1,6 +1,7 @@
 import { REQUEST_TIMEOUT_MS } from '@headland/contract';
 import Fastify, { LogController } from 'fastify';
 
+import { mediaRoutes } from './Content/MediaRoutes.js';
 import { contentRoutes } from './Content/Routes.js';
 import { heraldRoutes } from './Herald/Routes.js';
 import { mentorRoutes } from './Mentor/Routes.js';
@@ -35,6 +36,7 @@ export function createServer({ content, model, stories, quota, ...options }) {
 
     server.get('/health', (request, reply) => reply.header('cache-control', 'no-store').send({ status: 'ok' }));
     server.register(contentRoutes, { content });
+    server.register(mediaRoutes, { content });
     server.register(heraldRoutes, { content, stories });
     server.register(mentorRoutes, { content, model, quota });
     return server;

@@ -3,6 +3,9 @@ import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
 import Negotiator from 'negotiator';
 
+export const REVALIDATE = 'no-cache';
+export const FOREVER = 'public, max-age=31536000, immutable';
+
 const ENCODERS = {
     br: promisify(brotliCompress),
     gzip: (json) => promisify(gzip)(json, { level: 9 }),

@@ -9,7 +9,9 @@ function parse(file, kind) {
     if (statSync(file).size > FILE_MAX_BYTES) {
         throw new Error('is larger than 1 MB');
     }
-    const list = YAML.parse(new TextDecoder('utf-8', { fatal: true }).decode(readFileSync(file)).normalize('NFC'));
+    const text = new TextDecoder('utf-8', { fatal: true }).decode(readFileSync(file));
+    // Pasted text brings no-break spaces, which an editor cannot see and YAML does not take for spaces.
+    const list = YAML.parse(text.normalize('NFC').replace(/\r\n?/g, '\n').replaceAll('\u00a0', ' '));
     if (!Array.isArray(list) || list.length === 0) {
         throw new Error('must be a list with at least one item');
     }
@@ -23,6 +25,9 @@ function explain(issue) {
     if (issue.expected === 'never') {
         return 'is not a known field';
     }
+    if (issue.input === null) {
+        return 'is empty';
+    }
     return issue.received === 'undefined' ? 'is missing' : issue.message;
 }
 
@@ -35,7 +40,7 @@ export function readContentFile(file, kind, fault) {
     try {
         list = parse(file, kind);
     } catch (error) {
-        fault(error.message.split('\n')[0]);
+        fault(error.message.split(/:?\n/)[0]);
         return [];
     }
     return list.flatMap((item, index) => {

@@ -1,10 +1,6 @@
-import fastifyStatic from '@fastify/static';
 import { PACK_KINDS } from '@headland/contract';
 
-import { hashOf, serveDocument } from './Document.js';
-
-const REVALIDATE = 'no-cache';
-const FOREVER = 'public, max-age=31536000, immutable';
+import { FOREVER, hashOf, REVALIDATE, serveDocument } from './Document.js';
 
 /** What a new install needs soonest: something to play in the gym, then the small kinds, then the bulk. */
 function inFetchOrder(files) {
@@ -14,7 +10,7 @@ function inFetchOrder(files) {
     return [...new Set(order.flat())];
 }
 
-/** The manifest, one pack for each content file, one list for each kind, and the media files. */
+/** The manifest, one pack for each content file, and one list for each kind. */
 export async function contentRoutes(server, { content }) {
     const documents = [];
     const packs = inFetchOrder(content.files).map(({ kind, name, items }) => {
@@ -30,6 +26,4 @@ export async function contentRoutes(server, { content }) {
         documents.push([`/${kind}`, JSON.stringify(content.items[kind]), { cacheControl: REVALIDATE }]);
     }
     await Promise.all(documents.map(async ([url, json, options]) => server.get(url, await serveDocument(json, options))));
-
-    server.register(fastifyStatic, { root: content.mediaRoot, prefix: '/media/', maxAge: '1d', index: false, allowedPath: (file) => content.media.has(`/media${file}`) });
 }

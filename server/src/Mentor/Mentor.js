@@ -5,7 +5,10 @@ import { oneLine, sentencesOf, shorten, wordsOf } from '../Text.js';
 import { indexPassages } from './Passages.js';
 import { CRISIS_REPLY, instructionsFor } from './Words.js';
 
-export const PASSAGES_OFFERED = 6;
+export const MATCHES_OFFERED = 6;
+
+/** Categories whose staple fits almost any trouble, in case none of the matches does. */
+const GENERAL = ['control', 'adversity'];
 
 const DECLINED = { reply: '', flagged: true };
 const NAMES_A_STOIC = /aurelius|marc[ -]aurèle|seneca|sénèque|epictetus|[eé]pictète|musonius|chrysipp|enchiridion/i;
@@ -32,9 +35,10 @@ export function createMentor(items, model) {
     const { search, staples } = indexPassages({ ...items, quotes });
 
     function passagesFor(question, language) {
-        const found = search(question, PASSAGES_OFFERED);
+        const found = search(question, MATCHES_OFFERED);
         // The index is English, so its matches for a French question are partly chance.
-        return language === 'en' && found.length === PASSAGES_OFFERED ? found : [...new Set([...found, ...staples])];
+        const placed = language === 'en' && found.length === MATCHES_OFFERED;
+        return [...new Set([...found, ...staples.filter(({ category }) => !placed || GENERAL.includes(category))])];
     }
 
     return async function answer(question, language, signal) {

@@ -18,6 +18,12 @@ import { readBody } from '../Body.js';
 
 const ANSWER_MAX_BYTES = 256 * 1024;
 
+/**
+ * A model that thinks first spends its tokens on that and answers nothing. Ollama reads the first field; llama.cpp
+ * and vLLM read the second. Older vLLM answers 400 to the first, and is then asked without them.
+ */
+const NO_THINKING = { reasoning_effort: 'none', chat_template_kwargs: { enable_thinking: false } };
+
 const Choice = v.object({
     message: v.object({ content: v.nullish(v.string(), ''), refusal: v.nullish(v.string()) }),
     finish_reason: v.nullish(v.string())
@@ -30,6 +36,17 @@ function asData(data) {
         .replaceAll('<', '\\u003c')
         .replace(/\[(?=\/?[A-Z])/g, '\\u005b');
 }
+
+const requestFor = ({ name, instructions, data, schema, maxTokens }) => ({
+    messages: [
+        { role: 'system', content: instructions },
+        { role: 'user', content: asData(data) }
+    ],
+    response_format: { type: 'json_schema', json_schema: { name, schema: toJsonSchema(schema) } },
+    max_tokens: maxTokens,
+    temperature: 0.4,
+    stream: false
+});
 
 function parse(schema, json, complaint) {
     const { success, output } = v.safeParse(v.pipe(v.string(), v.parseJson(), schema), json);
@@ -61,37 +78,28 @@ export function createChatModel({ url, name, key }, send = fetch) {
         .replace(/^\/$/, '/v1')
         .replace(/(\/chat\/completions)?\/*$/, '/chat/completions');
 
+    async function post(request, signal) {
+        const headers = { 'content-type': 'application/json', ...(key && { authorization: `Bearer ${key}` }) };
+        const body = JSON.stringify({ model: name, ...request });
+        const response = await send(endpoint, { method: 'POST', headers, body, redirect: 'error', signal }).catch(
+            (cause) => {
+                throw new Error('the model did not answer', { cause });
+            }
+        );
+        if (!response.ok) {
+            // The body may quote the question, so it is left unread.
+            await response.body?.cancel();
+        }
+        return response;
+    }
+
     return {
         async ask(task, signal) {
-            const response = await send(endpoint, {
-                method: 'POST',
-                headers: { 'content-type': 'application/json', ...(key && { authorization: `Bearer ${key}` }) },
-                body: JSON.stringify({
-                    model: name,
-                    messages: [
-                        { role: 'system', content: task.instructions },
-                        { role: 'user', content: asData(task.data) }
-                    ],
-                    response_format: {
-                        type: 'json_schema',
-                        json_schema: { name: task.name, strict: true, schema: toJsonSchema(task.schema) }
-                    },
-                    max_tokens: task.maxTokens,
-                    temperature: 0.4,
-                    stream: false,
-                    // A model that thinks first spends its tokens on that and answers nothing. Ollama reads the
-                    // first of these; llama.cpp and vLLM read the second.
-                    reasoning_effort: 'none',
-                    chat_template_kwargs: { enable_thinking: false }
-                }),
-                redirect: 'error',
-                signal
-            }).catch((cause) => {
-                throw new Error('the model did not answer', { cause });
-            });
+            let response = await post({ ...requestFor(task), ...NO_THINKING }, signal);
+            if (response.status === 400) {
+                response = await post(requestFor(task), signal);
+            }
             if (!response.ok) {
-                // The body may quote the question, so it is left unread.
-                await response.body?.cancel();
                 throw new Error(`the model answered ${response.status}`);
             }
             const body = await readBody(response, ANSWER_MAX_BYTES);
