@@ -5,9 +5,9 @@ import { fixtureStories } from './Stories.js';
 import { addSwitches } from './Switches.js';
 
 /** The real routes with a fake model, fixture stories, no quota, and switches for faults. It is not listening yet. */
-export function createStandInBackend(content = loadContent()) {
+export function createStandInBackend(contentFolder) {
     const server = createServer({
-        content,
+        content: loadContent(contentFolder, ({ message }) => console.warn(`Left out of the preview:\n${message}`)),
         model: createFakeModel(),
         stories: fixtureStories,
         quota: null,

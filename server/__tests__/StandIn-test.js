@@ -5,13 +5,12 @@ import { format } from 'date-fns/format';
 import * as v from 'valibot';
 
 import { createStandInBackend } from '../../dev/backend/index.js';
-import { loadContent } from '../index.js';
 import { listen, MEDIA_BYTES, writeContent } from './Support.js';
 
 const TRACK = '/media/audio/rain.aac';
 
-async function standIn(t) {
-    const server = createStandInBackend(loadContent(writeContent(t)));
+async function standIn(t, changes) {
+    const server = createStandInBackend(writeContent(t, changes));
     await server.ready();
     const url = await listen(t, server.routing);
     const get = (path, options) => fetch(url + path, options);
@@ -99,4 +98,12 @@ test('logs the latest thousand requests, but not its own', async (t) => {
     assert.deepEqual([(await log()).length, (await log())[0]], [1000, { method: 'GET', url: '/health?n=1' }]);
     await get('/dev/requests', { method: 'DELETE' });
     assert.deepEqual(await log(), []);
+});
+
+test('names a faulty item and serves the rest', async (t) => {
+    const warn = t.mock.method(console, 'warn', () => {});
+    const { get } = await standIn(t, { 'media/audio/rain.aac': 'half rendered' });
+    assert.match(warn.mock.calls[0].arguments[0], /tracks\/01\.yaml: item nature: audioPath/);
+    assert.deepEqual(await (await get('/tracks')).json(), []);
+    assert.equal((await (await get('/guides')).json()).length, 1);
 });

@@ -17,6 +17,10 @@ export class ContentError extends Error {
     }
 }
 
+function refuse(error) {
+    throw error;
+}
+
 function readKind(kind, { root, media, quoteIds, faults }) {
     const folder = path.join(root, kind);
     const names = existsSync(folder) ? readdirSync(folder).filter((name) => !name.startsWith('.')) : [];
@@ -29,7 +33,8 @@ function readKind(kind, { root, media, quoteIds, faults }) {
             inFile('a file name takes small letters, digits and hyphens, and ends in .yaml');
             return [];
         }
-        const items = readContentFile(path.join(folder, fileName), kind, inFile).map((item) => {
+        const items = readContentFile(path.join(folder, fileName), kind, inFile).flatMap((item) => {
+            const faultsBefore = faults.length;
             const key = keyOf(item);
             const inItem = (...where) => inFile(`item ${key}`, ...where);
             if (firstSeenIn.has(key)) {
@@ -40,19 +45,21 @@ function readKind(kind, { root, media, quoteIds, faults }) {
             if (item.quoteId && !quoteIds.has(item.quoteId)) {
                 inItem('quoteId', `there is no quote ${item.quoteId}`);
             }
-            return withMedia(kind, item, media, inItem);
+            const served = withMedia(kind, item, media, inItem);
+            return faults.length === faultsBefore ? [served] : [];
         });
-        return [{ kind, name, items }];
+        return items.length > 0 ? [{ kind, name, items }] : [];
     });
 }
 
 /**
  * Reads and checks a content folder.
+ * @param {(error: ContentError) => void} [onFaults] Throws by default. If it returns, faulty items are left out.
  * @returns {{ files: { kind: string, name: string, items: object[] }[], items: Record<string, object[]>,
  *     media: Map<string, { bytes: number, sha256: string }>, mediaRoot: string }}
  * @throws {ContentError}
  */
-export function loadContent(root = CONTENT_FOLDER) {
+export function loadContent(root = CONTENT_FOLDER, onFaults = refuse) {
     const mediaRoot = path.resolve(root, 'media');
     const faults = [];
     const context = { root, media: readMediaIndex(mediaRoot, faults), faults };
@@ -65,7 +72,7 @@ export function loadContent(root = CONTENT_FOLDER) {
         faults.push(`${root}: holds no content`);
     }
     if (faults.length > 0) {
-        throw new ContentError(faults);
+        onFaults(new ContentError(faults));
     }
     const itemsOf = (kind) => files.filter((file) => file.kind === kind).flatMap((file) => file.items);
     const items = Object.fromEntries(kinds.map((kind) => [kind, itemsOf(kind)]));
