@@ -435,14 +435,14 @@
     In 1985, when 215 Japanese people were stranded in wartime Tehran, Turkey sent airliners to bring them out. The
     two countries still commemorate both rescues together.
   reframe: >-
-    None of the villagers lived to hear of those flights, and their night’s work was complete without them. Marcus
+    None of the rescuers lived to hear of those flights, and their night’s work was complete without them. Marcus
     Aurelius compared a kind person to a vine, which bears its grapes and asks for nothing more.
   imagePath: /media/herald/rescue.jpg
   source: Hürriyet Daily News
   url: http://www.hurriyetdailynews.com/japanese-military-ship-at-naval-museum-------.aspx?pageID=238&nID=92411&NewsCatID=385
 
 - id: smallpox-ends
-  title: The last case of smallpox
+  title: The end of smallpox
   year: 1980
   place: Worldwide
   category: science
