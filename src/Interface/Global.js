@@ -1,0 +1,2 @@
+export { RankUp } from './Global/RankUp';
+export { Shell } from './Global/Shell';

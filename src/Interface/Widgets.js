@@ -1,0 +1,16 @@
+export { AcademyCard, RankCard } from './Widgets/RankCard';
+export { ContentMissing } from './Widgets/ContentMissing';
+export { DownloadButton, DownloadLine, useDownloadLine } from './Widgets/DownloadButton';
+export { JournalGate } from './Widgets/JournalGate';
+export { MomentPicker } from './Widgets/MomentPicker';
+export { PersonFields, usePersonForm } from './Widgets/PersonFields';
+export { Picture } from './Widgets/Picture';
+export { PracticeIntro } from './Widgets/PracticeIntro';
+export { ScenarioRow } from './Widgets/ScenarioRow';
+export { SeekBar } from './Widgets/SeekBar';
+export { SleepTimerSheet } from './Widgets/SleepTimerSheet';
+export { StoneCard } from './Widgets/StoneCard';
+export { TimerSheet } from './Widgets/TimerSheet';
+export { usePlayControl } from './Widgets/usePlayControl';
+export { usePractice } from './Widgets/usePractice';
+export { useTicking } from './Widgets/useTicking';
