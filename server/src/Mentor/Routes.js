@@ -13,7 +13,7 @@ import { createMentor, crisisReply } from './Mentor.js';
 import { LANGUAGE_NAMES } from './Words.js';
 
 /** Leaves the answer time to cross a slow link before the app gives up. */
-export const MENTOR_DEADLINE_MS = REQUEST_TIMEOUT_MS - 3000;
+const MENTOR_DEADLINE_MS = REQUEST_TIMEOUT_MS - 3000;
 
 const LANGUAGES = Object.keys(LANGUAGE_NAMES);
 const Question = v.object(
