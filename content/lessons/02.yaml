@@ -232,9 +232,9 @@
   body: |
     What does it feel like to be wrong? Most people say that it feels embarrassing. But that is what it feels like to find out. Until then, being wrong feels precisely like being right.
 
-    Two brothers disagree about which summer the dog died. Each can see it: the heat, the car, who was crying. Each privately thinks that the other must know better and is being stubborn. Epictetus invites his students to try believing, in broad daylight, that it is night. It cannot be done. Nobody is able to believe what looks false to him, so the brother who has it wrong is being just as faithful to the evidence of his own mind as the one who has it right.
+    Two cousins disagree about which summer the dog died. Each can see it: the heat, the car, who was crying. Each privately thinks that the other must know better and is being stubborn. Epictetus invites his students to try believing, in broad daylight, that it is night. It cannot be done. Nobody is able to believe what looks false to him, so the cousin who has it wrong is being just as faithful to the evidence of his own mind as the one who has it right.
 
-    Two things follow. It is pointless to get cross with someone for how things seem to him, and pressure will not alter it; only showing him something can. And the warm glow of obviousness around your own view is no help in telling which brother you are. Somebody will have to find the photographs.
+    Two things follow. It is pointless to get cross with someone for how things seem to him, and pressure will not alter it; only showing him something can. And the warm glow of obviousness around your own view is no help in telling which cousin you are. Somebody will have to find the photographs.
 
     **Today:** Recall something you were once sure of and wrong about, and how the sureness felt. In your next disagreement, ask, “What could we look at that would settle this?”
 

@@ -95,7 +95,7 @@
   idea: >-
     Every hardship has a compulsory part and an optional part, and the two are worth telling apart.
   body: |
-    Epictetus knew about compulsion. He had been a slave, and later he was among the philosophers ordered out of Rome. When he says “I must”, he means that there is really no way round it. Then he does something odd: he reads the order closely, like a lawyer, to see what it leaves out. It says exile. It says nothing about his face.
+    Epictetus knew about compulsion. He had been a slave, and later he was among the philosophers ordered out of Rome. When he says “it has to be”, he means that there is really no way round it. Then he does something odd: he reads the order closely, like a lawyer, to see what it leaves out. It says exile. It says nothing about his face.
 
     Try the same reading on a smaller sentence. Your depot has closed, and for the next year you must travel ninety minutes each way to another. That much is in writing. But you may find you have also been obeying clauses nobody drafted: that you must be cold to the new team, that Sunday evening must be spoiled, that you must come through your front door each night looking like a man released from a mine.
 

@@ -33,7 +33,7 @@
   title: Endings you have come through
   quoteId: meditations-9-21
   idea: >-
-    You have already lived through the end of several lives of your own, and you know more about endings than you think.
+    Several chapters of your life have already closed, and each time another opened that you could not have foreseen.
   body: |
     Where is the nine-year-old who had your name? That child had a best friend, a route to school and a set of urgent concerns, and the entire world they belonged to has gone. So has the world you lived in at twenty. If you had been told in advance that you would lose all of it, you would have been terrified.
 
@@ -140,7 +140,7 @@
   idea: >-
     Let grief come in the amount and at the time it comes, without measuring it against anybody else’s.
   body: |
-    Two brothers bury their mother. One can hardly stand. The other feels nothing except that his shoes are tight, and spends the service wondering whether he is a monster. Five months later he comes across her handwriting on a freezer bag and has to sit down on the kitchen floor.
+    Twins bury their mother. One can hardly stand. The other feels nothing except that his shoes are tight, and spends the service wondering whether he is a monster. Five months later he comes across her handwriting on a freezer bag and has to sit down on the kitchen floor.
 
     Each may privately judge the other, and each will certainly judge himself. We all carry a picture of proper mourning, put together from films and from other people’s funerals, and we check ourselves against it. Roman mourning was a very public performance, and Seneca had watched people cry louder when they had listeners. His rule is to take the audience out of it. Do not hold tears back, and do not send for them.
 
@@ -290,7 +290,7 @@
   idea: >-
     Death is a natural event like teething or going grey, and it can be spoken of in the same plain voice.
   body: |
-    From here the month turns to your own mortality. Marcus sets the tone by listing three wrong attitudes. One is never to think about it. Another is to be impatient for it, which he rejects just as firmly: life is to be lived for its whole length. The third is to swagger. Then he files death in an unexpected place, in a list with cutting teeth, growing a beard, going grey and giving birth.
+    From here the month turns to your own mortality. If death has begun to seem welcome, skip these days and tell a doctor or a crisis line today. Marcus lists three wrong attitudes. One is never to think about it. Another is to be impatient for it, which he rejects just as firmly: life is to be lived for its whole length. The third is to swagger. Then he files death in an unexpected place, in a list with cutting teeth, growing a beard, going grey and giving birth.
 
     We seldom talk as if it belonged there. An eighty-four-year-old says over lunch, “When I die, I’d like the piano to go to Anna,” and the whole table cries, “Oh, don’t be morbid, you’ll outlive us all.” It is meant as love. The effect is that she has been told to think about it by herself, and she does, at night.
 
@@ -348,9 +348,9 @@
   title: Weighed like a jewel
   quoteId: letters-93-4
   idea: >-
-    The worth of a life lies in what it holds, so even a short one can be complete.
+    The worth of a life lies in what it holds, and you can add to that on any ordinary afternoon.
   body: |
-    Lucilius was upset that a philosopher named Metronax had died too soon. Seneca answers that the man had been a good citizen, a good friend and a good son, and had left no part undone. His years were incomplete, and his life was whole.
+    Lucilius was upset that a philosopher named Metronax had died too soon. Seneca answers that the man had been a good citizen, a good friend and a good son. He had no say in the number of his years, and he had filled the ones he got.
 
     We read the two dates on a headstone and do the subtraction automatically, as though that were the result. But listen to what is said at funerals. Nobody stands up to praise a person for having lasted. Of a teaching assistant who died at forty-four, they say that she noticed which children had come without breakfast, and that she sat up three nights with a neighbour. Everyone there wishes she had been given forty more years, and they are right to. No one thinks her life was a small one.
 
@@ -363,11 +363,11 @@
   title: Eight great-grandparents
   quoteId: meditations-4-19
   idea: >-
-    You will be forgotten in time, like nearly everyone, and that frees you to do good that needs no remembering.
+    Names fade within a few generations, while the good that people do goes on working without them.
   body: |
     You had eight great-grandparents. How many can you name? They lived quite recently, they had reputations that kept them awake at night, and you are their own flesh and blood. Most people manage two or three.
 
-    Marcus pictures fame as a flame handed from one short-lived person to the next until it goes out. It is a fine joke that he is still read, and for a private notebook, the one thing he did with no thought of being remembered. It does him no good whatever.
+    Marcus pictures fame as a flame handed from one short-lived person to the next until it goes out. It is a fine joke that he is still read, and for a notebook that he seems to have meant for nobody else. It does him no good whatever.
 
     Being forgotten is a different thing from having made no difference. One of those eight decided not to hit his children as he had been hit. Another scraped together the money to keep a girl at school. You live every day in the results. So if you find yourself anxious about your legacy, wanting your name on the scheme or the building, you can let that part go. The name was never going to last. The effects travel perfectly well without it, and a long way further.
 
@@ -442,7 +442,7 @@
   body: |
     Seneca tells of a governor named Pacuvius who held his own funeral feast every night and was carried to bed while the household sang, “He has lived!” Seneca thinks the man was ridiculous, and that he had hold of a good idea.
 
-    The idea is about what you think you are owed. If you assume a right to ninety years, then each day is only an instalment of your due, and nobody is thankful for that. A wet Monday is practically a short payment. But suppose you could say at night that you have already had a real life: you have been loved by somebody, seen the sea, been of some use. Then the account is square, and whatever comes next is profit.
+    The idea is about what you think you are owed. If you assume a right to ninety years, then each day is only an instalment of your due, and nobody is thankful for that. A wet Monday is practically a short payment. But suppose you could say at night that life has already been generous: you have been loved by somebody, seen the sea, been of some use. Then all the years to come are profit.
 
     People who have come through a dangerous operation often talk like this. They stand in the garden in a dressing gown, delighted by a wet Monday. They want more days as keenly as anyone, and enjoy them more than most. That appetite is where a month of thinking about death was meant to bring you.
 

@@ -264,7 +264,7 @@
 
 - id: enchiridion-33
   text: >-
-    Settle now on a character and a pattern for yourself, one you will keep to both when you are alone and when you meet other people.
+    Settle now on a character and a pattern for yourself, one you will keep to in private and in company alike.
   author: Epictetus
   source: Enchiridion 33
   category: character
@@ -288,7 +288,7 @@
 
 - id: enchiridion-33-d
   text: >-
-    When you are about to meet someone, especially someone thought to be important, ask yourself what Socrates or Zeno would have done in your place. You will not be at a loss for how to handle the occasion.
+    When you are about to meet someone, especially someone thought to be important, put this question to yourself: how would Socrates or Zeno have behaved here? You will not be at a loss for how to handle the occasion.
   author: Epictetus
   source: Enchiridion 33
   category: fear
@@ -344,7 +344,7 @@
 
 - id: enchiridion-42
   text: >-
-    When someone treats you badly or speaks ill of you, remember that he thinks it the right thing to do. He cannot follow how things look to you, only how they look to him. Say each time, “It seemed so to him.”
+    When someone treats you badly or runs you down, bear in mind that he thinks it the right thing to do. He cannot follow how things look to you, only how they look to him. Say each time, “It seemed so to him.”
   author: Epictetus
   source: Enchiridion 42
   category: anger

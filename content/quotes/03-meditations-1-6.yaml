@@ -184,7 +184,7 @@
 
 - id: meditations-4-7
   text: >-
-    Remove the opinion, and “I have been harmed” goes with it. Remove “I have been harmed”, and the harm is gone.
+    Remove the opinion, and “I have been harmed” goes with it. Once “I have been harmed” has gone, so has the harm.
   author: Marcus Aurelius
   source: Meditations 4.7
   category: mind
@@ -400,7 +400,7 @@
 
 - id: meditations-6-13
   text: >-
-    This fine wine is a little grape juice, and this purple robe is sheep’s wool dipped in shellfish blood. When things look most impressive, lay them bare and strip off the story that makes them grand.
+    This fine wine is mere grape juice. That robe with its purple border is sheep’s wool dipped in shellfish blood. When things look most impressive, lay them bare and strip off the story that makes them grand.
   author: Marcus Aurelius
   source: Meditations 6.13
   category: desire

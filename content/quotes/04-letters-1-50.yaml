@@ -176,7 +176,7 @@
 
 - id: letters-13-11
   text: >-
-    Even bad fortune is fickle. Perhaps it will happen and perhaps it will not. In the meantime, it is not happening.
+    Bad fortune has its whims too. The thing may happen, or it may not. For now, it is not happening.
   author: Seneca
   source: Letters 13.11
   category: fear
@@ -192,7 +192,7 @@
 
 - id: letters-15-10
   text: >-
-    Remind yourself now and then how much you have achieved. When you look at how many are ahead of you, think how many are behind.
+    Remind yourself now and then how much you have achieved. Whenever you look at the crowd ahead, give a thought to the crowd coming along behind.
   author: Seneca
   source: Letters 15.10
   category: desire
@@ -208,7 +208,7 @@
 
 - id: letters-16-3
   text: >-
-    Philosophy shapes and builds the mind, orders life, guides action, and shows what to do and what to leave undone. It sits at the helm and holds our course through uncertain waters.
+    Philosophy shapes and builds the mind, orders life, guides action, and points out what needs doing and what needs dropping. It takes the helm and steers us through rough and doubtful water.
   author: Seneca
   source: Letters 16.3
   category: character
@@ -224,7 +224,7 @@
 
 - id: letters-17-12
   text: >-
-    The fault lies in the mind itself, rather than in our circumstances. Whatever made poverty a burden to us has made wealth a burden too.
+    The flaw is the mind’s own, whatever the circumstances. The same thing that made being poor so heavy makes being rich heavy too.
   author: Seneca
   source: Letters 17.12
   category: desire
@@ -328,7 +328,7 @@
 
 - id: letters-32-2
   text: >-
-    Life is so short, and we make it shorter by our unsteadiness, forever giving it one fresh beginning after another. We break it into little bits and shred it.
+    Short as life is, our restlessness cuts it shorter, forever giving it one fresh beginning after another. We chop it into scraps and shred it.
   author: Seneca
   source: Letters 32.2
   category: time
@@ -352,7 +352,7 @@
 
 - id: letters-35-1
   text: >-
-    Friendship always does good, while love sometimes even does harm. Make progress, if for no other reason, so that you may learn how to love.
+    Friendship always does good; love can do damage as well. Make progress, if only so that you learn how to love.
   author: Seneca
   source: Letters 35.1
   category: others
@@ -376,7 +376,7 @@
 
 - id: letters-42-7
   text: >-
-    We think we are buying only when we pay cash. The things for which we spend our very selves, we call free.
+    We think we are buying only when money changes hands. When we pay with ourselves, we call the thing free.
   author: Seneca
   source: Letters 42.7
   category: desire
@@ -440,7 +440,7 @@
 
 - id: letters-50-4
   text: >-
-    Why do we deceive ourselves? Our trouble does not come from outside. It is within us, and we are slow to recover because we do not know that we are ill.
+    Why do we deceive ourselves? Our trouble does not come from outside. It is within us, and what makes recovery so hard is having no idea that we are ill.
   author: Seneca
   source: Letters 50.4
   category: mind

@@ -8,7 +8,7 @@
 
 - id: discourses-1-1-b
   text: >-
-    When the weather stops us sailing, we sit and fret and keep peering out. “When will the west wind blow?” When it chooses, my friend. God did not make you manager of the winds.
+    When the weather stops us sailing, we sit and fret and keep peering out. “How long until we get a westerly?” As long as it likes, my friend. God did not make you manager of the winds.
   author: Epictetus
   source: Discourses 1.1
   category: control
@@ -16,7 +16,7 @@
 
 - id: discourses-1-1-c
   text: >-
-    I must die. Must I die groaning? I must be put in chains. Must I wail as well? I must go into exile. Does anyone stop me going with a smile, cheerful and at peace?
+    I am bound to die. Am I bound to groan about it? If it has to be chains, does it have to be wailing too? If it has to be exile, who stops me setting off with a laugh, cheerful and at peace?
   author: Epictetus
   source: Discourses 1.1
   category: mortality
@@ -72,7 +72,7 @@
 
 - id: discourses-1-18
   text: >-
-    I heard a noise at the window, ran down and found my iron lamp had been carried off. I reflected that the man who took it had felt something understandable. Well then, I said, tomorrow you will find a clay one.
+    I heard a noise at the window, ran down and found my iron lamp gone. I reasoned that the man who took it had felt something understandable. Well then, I said, tomorrow you will find a clay one.
   author: Epictetus
   source: Discourses 1.18
   category: adversity
@@ -232,7 +232,7 @@
 
 - id: discourses-2-18-b
   text: >-
-    If you do not want to be bad-tempered, do not feed the habit. Keep quiet to begin with, and count the days you have not been angry. “I used to be angry every day; now it is every other day, then every third, then every fourth.”
+    If you do not want to be bad-tempered, do not feed the habit. Keep quiet to begin with, and count your days without anger. “Once I was angry daily; now it is every other day, then every third, then every fourth.”
   author: Epictetus
   source: Discourses 2.18
   category: anger
@@ -256,7 +256,7 @@
 
 - id: discourses-2-18-e
   text: >-
-    Do not let an impression lead you on by painting pictures of what comes next, or it will carry you off wherever it pleases. Bring in another to oppose it, one that is fine and noble.
+    Do not let an impression lead you on by painting pictures of what comes next, or it will seize you and go where it likes. Bring in another to oppose it, one that is fine and noble.
   author: Epictetus
   source: Discourses 2.18
   category: mind
@@ -264,7 +264,7 @@
 
 - id: discourses-2-19
   text: >-
-    Show me someone who is ill and happy, in danger and happy, dying and happy, exiled and happy, disgraced and happy. Show me! By the gods, I long to see a Stoic.
+    Show me someone who stays happy through illness, through danger, on his deathbed, in exile, in disgrace. Show me! By the gods, I long to see a Stoic.
   author: Epictetus
   source: Discourses 2.19
   category: adversity
@@ -320,7 +320,7 @@
 
 - id: discourses-3-10
   text: >-
-    If you bear a fever well, you have done all that belongs to someone with a fever. And what is it to bear one well? To blame neither God nor anyone else, and not to be crushed by what happens.
+    Do your fever well, and you have played a feverish person’s whole part. And what does doing it well mean? Blaming neither God nor anyone else, and not being crushed by what happens.
   author: Epictetus
   source: Discourses 3.10
   category: adversity
@@ -408,7 +408,7 @@
 
 - id: discourses-3-24
   text: >-
-    What you love has been given to you for the present. It can be taken away, and it is not for all time. It is like a fig or a bunch of grapes, given at its appointed season of the year.
+    What you love is yours for now. It can be taken away, and it is not for ever. It is like a fig or a bunch of grapes, which comes when the year brings it round.
   author: Epictetus
   source: Discourses 3.24
   category: mortality

@@ -264,7 +264,7 @@
 
 - id: meditations-8-49-b
   text: >-
-    I see that my child is sick. That much I see. That he is in danger, I do not see.
+    What I see is that my child is ill. That much I see. The danger is something I have not seen.
   author: Marcus Aurelius
   source: Meditations 8.49
   category: fear
@@ -304,7 +304,7 @@
 
 - id: meditations-9-3
   text: >-
-    A thoughtful person is neither careless about death, nor impatient for it, nor scornful of it, and waits for it as one of the operations of nature.
+    A thoughtful person is neither careless about death, nor impatient for it, nor scornful of it, and lets it come in its own time, like everything else that nature does.
   author: Marcus Aurelius
   source: Meditations 9.3
   category: mortality
@@ -392,7 +392,7 @@
 
 - id: meditations-10-4
   text: >-
-    If someone is mistaken, instruct him kindly and show him what he has missed. If you cannot, blame yourself, or not even yourself.
+    If someone goes wrong, teach him with goodwill and point out what he has missed. If you cannot, hold yourself responsible, or not even yourself.
   author: Marcus Aurelius
   source: Meditations 10.4
   category: others

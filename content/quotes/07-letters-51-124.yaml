@@ -288,7 +288,7 @@
 
 - id: letters-101-7
   text: >-
-    Let us shape our minds as if we had reached the end. Let us put nothing off. Let us settle our account with life each day.
+    Let us put nothing off. Let us bring life’s accounts up to date every day.
   author: Seneca
   source: Letters 101.7
   category: mortality
@@ -304,7 +304,7 @@
 
 - id: letters-103-3
   text: >-
-    Be glad at everyone’s good fortune and moved by their troubles, and remember both what you should offer and what you should guard against.
+    Be glad at everyone’s good fortune and moved by their troubles, and keep two things in mind: what you owe them, and what to guard against.
   author: Seneca
   source: Letters 103.3
   category: others

@@ -48,7 +48,7 @@
 
 - id: on-anger-2-24
   text: >-
-    Suspicion will never be short of arguments. What we need is straightforwardness and a kindly reading of things.
+    Suspicion will never be short of arguments. We need to be simple, and to give things a generous reading.
   author: Seneca
   source: On Anger 2.24
   category: mind
@@ -64,7 +64,7 @@
 
 - id: on-anger-2-28
   text: >-
-    We keep other people’s faults before our eyes and our own behind our backs.
+    Other people’s faults are in plain view. Ours hang behind us.
   author: Seneca
   source: On Anger 2.28
   category: anger
@@ -144,7 +144,7 @@
 
 - id: on-anger-3-27
   text: >-
-    How much better to heal an injury than to avenge it! Revenge eats up time, and invites many injuries while smarting from one. We all stay angry longer than we stay hurt.
+    How much better to mend an injury than to pay it back! Getting even eats up time, and invites many injuries while nursing one. We all stay angry longer than we stay hurt.
   author: Seneca
   source: On Anger 3.27
   category: anger
@@ -160,7 +160,7 @@
 
 - id: on-anger-3-36
   text: >-
-    When the lamp has been taken away and my wife, who knows my habit, has fallen silent, I go through my whole day and retrace what I did and said. I hide nothing from myself.
+    When the lamp has been taken away and my wife, used by now to this habit of mine, has fallen silent, I go through my whole day and retrace what I did and said. I hide nothing from myself.
   author: Seneca
   source: On Anger 3.36
   category: character
@@ -184,7 +184,7 @@
 
 - id: on-anger-3-43
   text: >-
-    While we draw breath, while we are among human beings, let us practise humanity. Let us be a terror to no one and a danger to no one.
+    While we have breath and human company, let us look after our humanity. Let nobody have cause to fear us, and nobody be in danger from us.
   author: Seneca
   source: On Anger 3.43
   category: others
@@ -360,7 +360,7 @@
 
 - id: on-the-happy-life-24
   text: >-
-    Wherever there is a human being, there is room for a kindness.
+    Any place with a human being in it has room for a kindness.
   author: Seneca
   source: On the Happy Life 24
   category: others
