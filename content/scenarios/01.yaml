@@ -142,7 +142,7 @@
       motive: justice
       xp: 20
       text: >-
-        Bring the subject up again over breakfast and show them what you wrote in March.
+        Show them over breakfast what you wrote in March, and apologise.
       outcome: >-
         They are cross for an hour, with some right, and you will hear about ferries for years. You say sorry and mean it. You were wrong from the moment you blamed them; showing the message is where that ended.
 

@@ -223,7 +223,7 @@
       motive: justice
       xp: 10
       text: >-
-        Catch his eye and point out that the line carries on round behind the cards.
+        Point out politely that the line carries on round behind the cards.
       outcome: >-
         “Oh, does it?” he says, a little grumpily, and goes. The likeliest explanation was a badly placed rack. He lacked one piece of information, and you had it, so there was nothing to be indignant about.
     - id: b
@@ -274,7 +274,7 @@
       motive: courage
       xp: 15
       text: >-
-        Take the call and have her go through where you were weakest.
+        Take the call and ask her where you were weakest.
       outcome: >-
         She says that you talked about your team so much they could not tell what you had done. It smarts all evening. Their choice was never in your hands, but you have got something out of it that is.
     - id: d
@@ -535,7 +535,7 @@
       motive: craving
       xp: 0
       text: >-
-        Work through breathing exercises until one sends you off.
+        Try one sleep technique after another, timing each, until one works.
       outcome: >-
         After each one you check whether it has worked, which wakes you nicely. The exercises are harmless. The trouble is your conviction that you must have sleep and can make it come by effort.
 
@@ -605,9 +605,9 @@
       motive: anger
       xp: 0
       text: >-
-        Ask them to show some thought for other passengers.
+        Ask them whether it has occurred to them that other people exist.
       outcome: >-
-        The volume dips, then creeps back, and you spend the journey monitoring it. In a full train it would have been worth asking. Here, with peace ten steps away, what you were after was their admitting the fault.
+        The volume dips, then creeps back, and you spend the journey monitoring it. A plain request would have been fair, and moving was easier still. With peace ten steps away, what you were after was their admitting the fault.
 
 - id: wrong-column
   version: 1
@@ -624,7 +624,7 @@
       motive: courage
       xp: 25
       text: >-
-        Interrupt your manager’s evening, then the client’s, with the error.
+        Ring your manager at home, then the client, and explain the error.
       outcome: >-
         The signing is postponed and the client is cold. You may lose the account. The miscount was already in the past; the only thing left to settle was whether they would stake five years’ rent on it.
     - id: b

@@ -21,7 +21,7 @@
       motive: wisdom
       xp: 15
       text: >-
-        Let the hour run while you try his old number.
+        Send nothing, and keep trying his old number.
       outcome: >-
         He does not pick up for fifty horrible minutes. Then he rings from work, puzzled. Even a real landlord could have waited that long. The alarm you felt was a report, and you checked it before acting on it.
     - id: c
@@ -344,7 +344,7 @@
       motive: justice
       xp: 20
       text: >-
-        Mention that Dev was the first to pay.
+        Mention quietly that Dev was the first to pay.
       outcome: >-
         There is a short, flat silence, and someone says, “Well, it felt like he didn’t.” The fun goes out of it, a little at your expense. You were the one person there who knew, which made it your job.
     - id: b

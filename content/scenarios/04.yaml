@@ -153,7 +153,7 @@
       motive: justice
       xp: 20
       text: >-
-        Stop and try to rouse him, ready to ring for an ambulance.
+        Stop and try to rouse him, with your phone out to ring for an ambulance.
       outcome: >-
         He barely stirs, so you ring. As soon as you crouch, three other people stop. You miss the appointment and never learn how it ended. The crowd knew no more than you did; each of them was going by the rest.
     - id: b
@@ -293,7 +293,7 @@
       motive: wisdom
       xp: 30
       text: >-
-        Close the case, and when it reopens at night, think of the four you stayed.
+        Take the doctor’s word, and when that evening comes back, think of the four nights you stayed.
       outcome: >-
         It reopens often, and you will always wish you had been there. But a wish is different from a charge. You acted on the best word available, after days of holding her hand, and those days were her dying too.
     - id: b
@@ -371,7 +371,7 @@
       motive: justice
       xp: 20
       text: >-
-        Tell her that it starts on page ninety.
+        Tell her honestly that it is very good, and that it starts on page ninety.
       outcome: >-
         She goes quiet, defends the prologue and leaves early, though you have said how good the rest is. She may not change a word. She asked for something only a friend would give her, and the book remains hers.
     - id: c

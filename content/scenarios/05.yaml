@@ -74,7 +74,7 @@
   tags: [family, toddler, tantrum]
   situation: >-
     You said no to the sweets, and your two-year-old is now face down by the tills, roaring. He has had his lunch and his nap, and he is in nobody’s way. A woman in the queue has turned right round to watch. You can feel yourself going red.
-  quoteId: enchiridion-22
+  quoteId: on-anger-3-13
   tryToday: >-
     When you feel watched today, ask what you would do if the place were empty. Do that.
   options:
@@ -83,7 +83,7 @@
       motive: temperance
       xp: 20
       text: >-
-        Stay next to him on the floor and let him roar his way through to the end.
+        Crouch beside him, keep to your no, and wait calmly for it to pass.
       outcome: >-
         It lasts six minutes, which feel like forty, and somebody tuts. Then he climbs damply on to your shoulder. He was being two, and needed one person there who was not also overwhelmed.
     - id: b
@@ -257,7 +257,7 @@
   tags: [strangers, insult, running]
   situation: >-
     You are three weeks into running, on a busy road in daylight, and have just managed ten minutes without stopping. A lad leans out of a passing car and shouts something about the size of your backside. His friends howl. The car is already out of sight. You have a mile to go.
-  quoteId: enchiridion-28
+  quoteId: meditations-8-51
   tryToday: >-
     If a stranger is rude today, decide how many minutes of your day they may have. Keep to it.
   options:
@@ -352,7 +352,7 @@
       motive: courage
       xp: 25
       text: >-
-        Say that he died, which is different from sleep, and he cannot come back.
+        Explain gently that he died, which is different from sleep, and he cannot come back.
       outcome: >-
         She howls, and so do you. Then she asks who will have his hat, and whether you will die, and you answer that too. You could not spare her the loss. You have spared her waiting at the window.
 
@@ -441,7 +441,7 @@
       motive: justice
       xp: 10
       text: >-
-        Send it back, and tell your friends to start without you.
+        Ask him politely to change it, and tell your friends to start without you.
       outcome: >-
         He blushes, and the pie takes a quarter of an hour. You eat it while the others look at puddings. A plate had gone to the wrong place, and you treated that as a thing to be fixed, with nobody on trial.
     - id: b
@@ -546,7 +546,7 @@
       motive: justice
       xp: 20
       text: >-
-        Spoil the mood: he broke his word, and you expect him to keep it.
+        Tell him calmly that he broke his word, and that you expect him to keep it.
       outcome: >-
         He says that it is an affectionate story, then that you are oversensitive, and at last, near midnight, that he did promise. It is no fun. He can only mend what he has been shown, and you showed him without cruelty.
     - id: b
@@ -799,7 +799,7 @@
       motive: justice
       xp: 15
       text: >-
-        Clear him in front of the whole group, straight away.
+        Post the clip to the whole group straight away.
       outcome: >-
         The chat goes silent, and one neighbour says he is trouble anyway. The boy never thanks you and is rude again in March. What he was owed did not depend on his being likeable, and you had the proof.
     - id: b

@@ -196,7 +196,7 @@
       motive: justice
       xp: 25
       text: >-
-        Say at the table that she is fine as she is, and there will be no more of that.
+        Say firmly, at the table, that she is fine as she is and there will be no more of that.
       outcome: >-
         He huffs that one cannot say anything nowadays, and lunch is strained. After a minute she picks up her fork. She had looked at you to find out whether it was true, and the answer was needed then.
     - id: b
@@ -352,7 +352,7 @@
       motive: wisdom
       xp: 15
       text: >-
-        Settle for a slow finish.
+        Slow down, keep drinking and settle for finishing.
       outcome: >-
         You finish in four hours thirty-eight, behind a man dressed as a lighthouse, and it is a disappointment. The time always needed the weather’s consent. Running the day’s race sensibly did not, and you got to read the banner.
     - id: c
@@ -362,7 +362,7 @@
       text: >-
         Step off the course and save your legs for a cooler race in the autumn.
       outcome: >-
-        It sounds like an athlete’s decision, though autumn is months away and your legs would have been fine. You preferred no result to a slow one beside your name. The children hold up the banner for another hour.
+        Had you been dizzy or in pain, stopping would have been right at once. But you were well, and autumn is months away. You preferred no result to a slow one beside your name. The children hold up the banner for another hour.
 
 - id: car-keys
   version: 1
@@ -414,7 +414,7 @@
       motive: justice
       xp: 25
       text: >-
-        Tell the secretary how many you took.
+        Ring the secretary and say it was six.
       outcome: >-
         You hand the cup over in a carrier bag, and may never come so close again. Some members think you daft. You played the best golf of your life that day, and can still think about it with pleasure.
     - id: b
@@ -500,7 +500,7 @@
       motive: courage
       xp: 30
       text: >-
-        Tell him that you do not think so either, and ask what has been going through his mind.
+        Tell him gently that you do not think so either, and ask what is on his mind.
       outcome: >-
         He is less frightened than you expected, and mostly worried about your mother and the boiler. Then he says something you will keep for the rest of your life. You both cry. Naming it brought it no nearer.
 
@@ -535,7 +535,7 @@
       motive: courage
       xp: 20
       text: >-
-        Go through exactly how you have been fooled with someone at the real bank, this minute.
+        Ring the number on your bank card this minute, and say exactly how you were fooled.
       outcome: >-
         You have to say it aloud three times to three departments. They may or may not get it back, and they secure the rest. You were deceived by a professional, and declined to give him the extra hours that he was counting on.
 
@@ -578,7 +578,7 @@
       motive: justice
       xp: 20
       text: >-
-        Tell her you will take no more messages.
+        Tell her firmly that you will take no more messages.
       outcome: >-
         She says that she never thought you would take his side. He says the same next day. The headstone may wait a year. You can be a good child to each of them, and their quarrel was never part of that job.
 
@@ -728,7 +728,7 @@
   tags: [work, managing, fairness]
   situation: >-
     Since you were made manager of the shop, your friend Jo has been late most mornings. You have asked twice, kindly, and she says nothing is wrong, she is just bad at mornings. The others open up for her. Last month you gave a Saturday lad a written warning for less.
-  quoteId: enchiridion-23
+  quoteId: meditations-6-2
   tryToday: >-
     Find one rule you apply more softly to people you like. Apply it evenly today, in whichever direction is fair.
   options:
@@ -788,7 +788,7 @@
       motive: courage
       xp: 20
       text: >-
-        Take off the shirt and get in.
+        Get in with him, whoever is looking.
       outcome: >-
         It is eleven paces, and one person does glance. Then you are a shark for forty minutes. What strangers make of your body is their own affair. It got you through, and it can still throw a child in the air.
     - id: c

@@ -29,7 +29,7 @@
       motive: grief
       xp: 0
       text: >-
-        Leave it shut, and tell her honestly tonight how much it hurts to be left out.
+        Leave it shut, and tell her tonight how much it hurts to be left out.
       outcome: >-
         She looks stricken and offers you some news about a geography test. She now has your sadness to look after. You treated her growing up as something taken from you, which she ought to give back.
 
@@ -64,7 +64,7 @@
       motive: courage
       xp: 15
       text: >-
-        Remind her of the sum, and ask whether she could send it this week.
+        Give her a friendly reminder, and ask whether she could send it this week.
       outcome: >-
         She claps a hand to her mouth and pays before the coffee is cold, then asks why on earth you waited. It is a fair question. Four months of grievance had been resting on something she did not know.
 
@@ -74,7 +74,7 @@
   tags: [strangers, insult, pub]
   situation: >-
     Someone jogs your arm in a crowded pub and your drink goes down a stranger’s sleeve. You have apologised and offered to buy him another. He is very drunk, stands very close, and calls you a coward. Your friends are watching. The door is three steps behind you.
-  quoteId: on-anger-2-34
+  quoteId: meditations-11-13
   tryToday: >-
     Think of the last name someone called you. Write down what it actually cost you, in money, health or character.
   options:
@@ -169,7 +169,7 @@
       motive: justice
       xp: 20
       text: >-
-        Spend the week writing down everything you know.
+        Spend the week writing careful notes of all you know.
       outcome: >-
         It runs to nineteen pages, and nobody upstairs says thank you. On Monday a stranger finds out which boiler needs kicking and which tenant is deaf. How they behaved was their affair, and this was the last piece of yours.
 
@@ -188,7 +188,7 @@
       motive: anger
       xp: 0
       text: >-
-        Go to the desk and ask, courteously, how the order is being decided.
+        Go to the desk and point out, courteously, that you were here first.
       outcome: >-
         A nurse stops what she is doing to explain the sign above her head. Your place stays the same. You had concluded that you were being wronged, on the evidence of how a stranger looked while walking.
     - id: b
@@ -204,9 +204,9 @@
       motive: fear
       xp: 0
       text: >-
-        Tell the nurse it may be getting worse, to be safe.
+        Tell the nurse that your fingers are numb, so as not to be forgotten.
       outcome: >-
-        She examines it again and finds what she found before, while somebody else waits. You let the length of the wait persuade you that you had been forgotten, and made your own reports a little less worth believing.
+        She tests them and finds nothing, while somebody else waits. A real change should be reported at once, and this one was invented. You let a long wait persuade you that the truth would not get you looked after.
     - id: d
       kind: emotion
       motive: pride
@@ -329,7 +329,7 @@
     Your partner checks your car’s mileage and goes cold for days when you see friends. Last night, during a row, he took your keys and stood against the door for twenty minutes. This morning there are flowers and a tearful note. He is at work until six, and your sister’s house is nearby.
   quoteId: meditations-4-11
   tryToday: >-
-    Send a message to someone you have been seeing less of than you would like, and fix a time to talk.
+    Fix a time to talk to someone you have been seeing less of. If anyone at home frightens you, ring a domestic abuse helpline from a safe phone.
   options:
     - id: a
       kind: emotion
@@ -422,44 +422,44 @@
       motive: wisdom
       xp: 15
       text: >-
-        Leave her ticket at the box office and switch off your phone.
+        Text that her ticket is at the box office, and go in.
       outcome: >-
         The first act is very good. At the interval you tell her the plot and find that you are pleased to see her. Her timekeeping is the same as ever, and it has stopped deciding what you get to see.
 
-- id: laptop-price-drop
+- id: shared-fence
   version: 1
-  title: The laptop you bought is now £150 cheaper
-  tags: [money, regret, shopping]
+  title: A gale flattens the fence, and somebody has to pay
+  tags: [money, neighbour, bill]
   situation: >-
-    Five weeks ago, after careful comparison, you bought a laptop for your bookkeeping course. It does everything you wanted and you have used it daily. Today a price alert you forgot to cancel shows it £150 cheaper. The return period is over, and the shop has already told you it does not refund differences.
-  quoteId: on-anger-3-30
+    A gale has flattened the fence between you and the Kowalskis, and a new one costs £900. The deeds do not say whose it is, and nobody knows who put it up. You each have a dog. Mr Kowalski, who is no richer than you, says he had always understood it to be yours.
+  quoteId: on-anger-3-12
   tryToday: >-
-    Choose something you have already bought and like. Unsubscribe from whatever is still telling you about its rivals.
+    Take one small dispute and state the other side’s case as they would. Then name terms that you would accept from either position.
   options:
     - id: a
       kind: emotion
-      motive: craving
+      motive: pride
       xp: 0
       text: >-
-        Go back to the sale and get the case and the spare charger at half price.
+        Pay for the whole fence, and take them round a pot of jam when it is up.
       outcome: >-
-        You spend sixty pounds more in order to feel that you have saved some. The thought underneath was that £150 of yours is sitting in that shop and has to be got out somehow.
+        They thank you for mending your fence. You go without a holiday, and think of it whenever their spaniel digs by a post. Discussing money seemed beneath you, so you bought the high ground at twice your share.
     - id: b
       kind: reason
-      motive: temperance
-      xp: 10
+      motive: justice
+      xp: 15
       text: >-
-        Delete the alert, do nothing about the money, and get on with this week’s coursework.
+        Propose splitting it down the middle.
       outcome: >-
-        It niggles until about lunchtime. You agreed a fair price for a useful thing and have had five weeks’ work out of it. The machine on your desk is exactly as good as it was before the email.
+        He grumbles, wants cheaper panels and pays in two instalments. Neither of you ever learns whose it was. Where nobody can show a right and both get the good of it, half each is simply the true answer.
     - id: c
       kind: emotion
       motive: anger
       xp: 0
       text: >-
-        Write one reasonable letter to head office asking for a goodwill gesture.
+        Tell him plainly that it is not yours, and walk your dog on the lead.
       outcome: >-
-        The refusal takes nine days and seems to call for a second letter. You now scowl when you open the lid. You have classed an ordinary sale as a wrong done to you, though everyone kept their word.
+        So does he, all winter, on the other side of the wreckage. You knew no more about the deeds than he did. His assumption annoyed you so much that you answered it with one of your own.
 
 - id: not-my-dad
   version: 1
@@ -476,7 +476,7 @@
       motive: wisdom
       xp: 25
       text: >-
-        Agree that you are not, and hand him the plates anyway.
+        Agree calmly that you are not, and hand him the plates anyway.
       outcome: >-
         He clears them as loudly as plates can be cleared. Later he comes and sits at the far end of your sofa. The remark was meant for a man who was not there, and one unchanged routine was some use to him.
     - id: b
@@ -484,7 +484,7 @@
       motive: anger
       xp: 0
       text: >-
-        Point out calmly which of the two of you is actually here.
+        Point out which of the two of you is actually here.
       outcome: >-
         It is unanswerable, and he goes white. Now he must defend his father as well as miss him. You took a child’s cry for a challenge to your standing, and won.
     - id: c
@@ -531,40 +531,40 @@
       outcome: >-
         It is poor. So is Tuesday’s, apart from one paragraph. Whether people love this book was never in your gift, any more than last time; a page a day is, and pages can be mended.
 
-- id: seven-years-dentist
+- id: third-day-cold
   version: 1
-  title: Seven years since the dentist, and a tooth twinges
-  tags: [health, dentist, embarrassment]
+  title: Day three of a cold, and a busy week ahead
+  tags: [health, patience, medicine]
   situation: >-
-    A back tooth has started to complain at hot drinks, a little more each week. You can afford a check-up, and the practice down the road has a space on Thursday. The booking form asks when you last saw a dentist. It was seven years ago, and you can already hear the lecture.
-  quoteId: letters-24-12
+    You are thirty, generally fit, and three days into a streaming cold. This morning the pharmacist asked her questions, found nothing worrying, and told you which signs would need a doctor. You have none of them. Your sister’s wedding is in ten days. In the cupboard is half a packet of someone else’s antibiotics.
+  quoteId: discourses-3-10
   tryToday: >-
-    Make one appointment you have been putting off. If you are embarrassed by the delay, say so in a single sentence.
+    Think of one thing that is mending at its own pace. Write down what would be a real reason to act, and otherwise leave it be.
   options:
     - id: a
-      kind: emotion
-      motive: pride
-      xp: 0
-      text: >-
-        Start flossing properly tonight, and book for next month when your gums are in better shape.
-      outcome: >-
-        Your gums improve and the tooth gets worse. You are tidying up for the person whose job is the mess, because being thought careless looks to you like a greater harm than decay.
-    - id: b
-      kind: reason
-      motive: courage
-      xp: 15
-      text: >-
-        Put seven years on the form and turn up on Thursday as you are.
-      outcome: >-
-        The dentist says “Right,” and that her record is thirty-one. You need two fillings, and one is no fun. The lecture, which you have attended most nights for years, turns out to have had only one author.
-    - id: c
       kind: emotion
       motive: fear
       xp: 0
       text: >-
-        Try a sensitive toothpaste for a fortnight and see.
+        Ring the surgery now, and insist on being seen today.
       outcome: >-
-        You learn to chew on the left, and the fortnight becomes the summer. So long as nobody has named the trouble it feels as if it has not quite happened. The tooth carries on regardless.
+        A doctor looks down your throat and repeats what the pharmacist said. Any of those signs would have made the call right. Nothing had changed since the morning except that you had been picturing yourself sneezing through the vows.
+    - id: b
+      kind: emotion
+      motive: craving
+      xp: 0
+      text: >-
+        Start on the half packet tonight, to get ahead of it.
+      outcome: >-
+        They upset your stomach and do nothing to a virus. Medicine prescribed for another person can do worse than that. You wanted so much for there to be a lever that you pulled the nearest one.
+    - id: c
+      kind: reason
+      motive: wisdom
+      xp: 15
+      text: >-
+        Give it a few more days, and keep an eye on how it goes.
+      outcome: >-
+        You are bored, sore-nosed and poor company, and her list stays on the fridge in case you need it. The cough hangs on past the weekend. You had asked someone who knew, and what remained was to have the cold.
 
 - id: nodded-along
   version: 1
@@ -675,7 +675,7 @@
       motive: grief
       xp: 0
       text: >-
-        Tell her honestly that it is too soon, and keep to your own work for a while.
+        Tell her that it is too soon, and keep to your own work for a while.
       outcome: >-
         She is understanding, and decisions start being made without you. You have taken one fair result to mean that your part in the place is over, and are now bringing that about.
 
@@ -710,7 +710,7 @@
       motive: temperance
       xp: 10
       text: >-
-        Keep your hands in your pockets and go home with nothing to show for it.
+        Leave your phone in your pocket and listen to the song.
       outcome: >-
         She takes the last chorus slower than on the record, and you find you are crying. By next year some details will have gone. Those four minutes were all anyone was offered, and you had the whole of them.
 
@@ -729,7 +729,7 @@
       motive: courage
       xp: 20
       text: >-
-        Tell him to put the phone down while he is driving.
+        Ask him firmly to put the phone down while he is driving.
       outcome: >-
         He says he has been doing this for thirty years, puts it in the door, and does not speak again. The silence is uncomfortable and the car stays in its lane. You could do without his liking you.
     - id: b
@@ -754,7 +754,7 @@
   title: Two friends have split up and each wants you
   tags: [friends, breakup, loyalty]
   situation: >-
-    You have known Marta and Jo for twelve years. They have separated, and both admit that nobody did anything terrible. Now Marta, who is taking it harder, says that she cannot go on confiding in you if you keep seeing Jo. You are due at Jo’s for lunch on Sunday.
+    You have known Marta and Bex for twelve years. They have separated, and both admit that nobody did anything terrible. Now Marta, who is taking it harder, says that she cannot go on confiding in you if you keep seeing Bex. You are due at Bex’s for lunch on Sunday.
   quoteId: meditations-11-9
   tryToday: >-
     If you are keeping two people happy with two different stories, choose the true one and give it to both.
@@ -764,7 +764,7 @@
       motive: fear
       xp: 0
       text: >-
-        Tell Marta that you are on her side, and go on seeing Jo without mentioning it.
+        Tell Marta that you are on her side, and go on seeing Bex without mentioning it.
       outcome: >-
         It works until a photograph of a roast chicken appears with your sleeve in it. Marta now has a real betrayal to go with her sadness. You thought her displeasure had to be avoided at any price.
     - id: b
@@ -774,7 +774,7 @@
       text: >-
         Tell Marta that her secrets are safe with you and that you are still going on Sunday.
       outcome: >-
-        She does not ring for five weeks, and you go on sending the odd message. Jo has done nothing to deserve losing a friend. You can offer Marta loyalty, and whether she accepts that kind is her decision.
+        She does not ring for five weeks, and you go on sending the odd message. Bex has done nothing to deserve losing a friend. You can offer Marta loyalty, and whether she accepts that kind is her decision.
     - id: c
       kind: emotion
       motive: anger
@@ -782,7 +782,7 @@
       text: >-
         Tell them both that you are stepping back until they have sorted it out.
       outcome: >-
-        Two people in the worst month of their lives each lose a friend, and Jo never even asked you for anything. It felt even-handed. Mostly you were offended at having been put in a difficult position.
+        Two people in the worst month of their lives each lose a friend, and Bex never even asked you for anything. It felt even-handed. Mostly you were offended at having been put in a difficult position.
 
 - id: quiet-house
   version: 1

@@ -68,40 +68,40 @@
       outcome: >-
         He objects that nobody told him the meter was running, and he has a point. You decided that he had been exploiting you, and turned two things you had offered as gifts into debts.
 
-- id: six-pounds-short
+- id: van-at-night
   version: 1
-  title: A stranger offers to pay for your shopping
-  tags: [strangers, kindness, embarrassment]
+  title: Three men are under your neighbour’s van
+  tags: [strangers, theft, danger]
   situation: >-
-    Your card is declined at the corner shop. Your wages go in tomorrow; tonight the basket holds bread, eggs and the baby’s nappies, and your coins leave you six pounds short. A man in paint-spattered overalls behind you says, “I’ll get that, don’t worry,” and holds out his card.
-  quoteId: on-benefits-2-22
+    At two in the morning a grinding noise wakes you. Across the street, two men are cutting something from beneath a plumber’s van while a third stands by with a crowbar. The plumber is away, and nobody else is about. You box on Tuesdays, and he has always been good to you.
+  quoteId: enchiridion-37
   tryToday: >-
-    Say yes to the next small thing you are offered, a seat or a lift or a hand, and add only thanks.
+    Picture one emergency that could happen on your street. Decide which part would be yours, and which belongs to people equipped for it.
   options:
     - id: a
+      kind: reason
+      motive: wisdom
+      xp: 20
+      text: >-
+        Stay behind the curtain, and quietly give the police their number plate.
+      outcome: >-
+        They are gone four minutes before the patrol comes, and the van is off the road for a week. You feel less than heroic. Only metal was in danger, and you declined to add a person to it.
+    - id: b
       kind: emotion
       motive: pride
       xp: 0
       text: >-
-        Thank him, and put back the bread and eggs.
+        Go down to the gate in your dressing gown and tell them to leave it alone.
       outcome: >-
-        He pockets the card, feeling that he has blundered, and you have tea for supper. You reckoned that being helped would lower you. You have never thought less of anybody you helped.
-    - id: b
+        The one with the crowbar walks towards you until you are back indoors, and takes a good look at your door. It could have ended far worse. You thought that watching would make you a coward, and staked your skull on an exhaust.
+    - id: c
       kind: emotion
       motive: fear
       xp: 0
       text: >-
-        Accept, provided he gives you his details so that you can repay him tomorrow.
+        Go back to bed, and offer him your car in the morning.
       outcome: >-
-        He says there is no need, you insist, and the queue waits while he spells his surname. You could not rest under six pounds of obligation, so his nice moment has been converted into a loan.
-    - id: c
-      kind: reason
-      motive: wisdom
-      xp: 15
-      text: >-
-        Let him pay, and tell him it is a real help.
-      outcome: >-
-        He says somebody did it for him once, in Doncaster, and buys his milk. You are pink all the way home, and then you have eggs. People take turns at being short, and tonight it was your turn.
+        He is glad of the car, and asks if you saw anything. They did four more vans that night. A call from a dark bedroom carried no risk, but being involved at all had felt like one.
 
 - id: hearing-aids-drawer
   version: 1
@@ -231,7 +231,7 @@
       motive: anger
       xp: 0
       text: >-
-        Keep your word, leave the door shut and go back to bed.
+        Keep your word, and let him find out what a night outside is like.
       outcome: >-
         He shouts for a while and wanders off into the frost, and you lie rigid until dawn. Your word only required that he sleep elsewhere. The rest came from the feeling that a cold night would serve him right.
     - id: c
@@ -239,9 +239,9 @@
       motive: justice
       xp: 25
       text: >-
-        Keep him outside, hand out a coat and ring for a taxi to the hotel.
+        Keep the door locked, and ring for a taxi to take him to the hotel.
       outcome: >-
-        He calls you several things while you wait, and it costs seventy pounds that you will not see again. The children sleep through. You owed them a safe house and him a brother, and managed roughly both.
+        He calls you several things through the letterbox. You watch until he is in the cab, ready to ring the police if he turns violent or wanders off. You owed the children a safe house and him a brother, and managed roughly both.
     - id: d
       kind: emotion
       motive: grief
@@ -301,7 +301,7 @@
       motive: pride
       xp: 0
       text: >-
-        Tell him honestly how much it has done for you, and invite him to try one week.
+        Tell him how much it has done for you, and invite him to try one week.
       outcome: >-
         He says that he might, and starts taking his toast back to his room. You have assumed that what cured you must be what he lacks, although he has shown no sign of being ill.
     - id: b
@@ -326,7 +326,7 @@
   title: Your best friend has chosen someone else
   tags: [friends, wedding, jealousy]
   situation: >-
-    You always assumed you would be Dev’s best man, as he was yours. Over a pint he tells you, nervously, that he has asked his cousin, who got him through last year. He says that you matter enormously to him, and asks whether you would do the reading.
+    You always assumed you would be Sanjay’s best man, as he was yours. Over a pint he tells you, nervously, that he has asked his cousin, who got him through last year. He says that you matter enormously to him, and asks whether you would do the reading.
   quoteId: enchiridion-17
   tryToday: >-
     Take the smallest part you have in anything this week, and prepare for it as carefully as if it were the lead.
@@ -336,9 +336,9 @@
       motive: envy
       xp: 0
       text: >-
-        Accept, and offer to take the stag weekend off the cousin’s hands, since you know Dev best.
+        Accept, and offer to take the stag weekend off the cousin’s hands, since you know Sanjay best.
       outcome: >-
-        The weekend is magnificent and the cousin feels like a guest at it. Dev spends it keeping the peace. You saw his affection as a league table, and set about getting the result overturned.
+        The weekend is magnificent and the cousin feels like a guest at it. Sanjay spends it keeping the peace. You saw his affection as a league table, and set about getting the result overturned.
     - id: b
       kind: emotion
       motive: grief
@@ -346,7 +346,7 @@
       text: >-
         Say you would be just as happy to come as an ordinary guest.
       outcome: >-
-        Dev hears the hurt perfectly well, and carries it to his wedding. You took one decision about one afternoon as a revaluation of twenty years, and marked the friendship down to match.
+        Sanjay hears the hurt perfectly well, and carries it to his wedding. You took one decision about one afternoon as a revaluation of twenty years, and marked the friendship down to match.
     - id: c
       kind: reason
       motive: justice
@@ -354,7 +354,7 @@
       text: >-
         Take the reading, and practise it until you can do it without looking at the page.
       outcome: >-
-        There is a pang when the cousin stands up to speak. There is also Dev’s face during your last verse. He was entitled to choose, and you were given a real part, which you could play well or badly.
+        There is a pang when the cousin stands up to speak. There is also Sanjay’s face during your last verse. He was entitled to choose, and you were given a real part, which you could play well or badly.
 
 - id: bathroom-leak
   version: 1
@@ -476,7 +476,7 @@
       motive: anger
       xp: 0
       text: >-
-        Give an accurate account of today, three stars, with the refund mentioned.
+        Give an accurate account of today, and the two stars that it earned.
       outcome: >-
         Every sentence is true, and it sits at the top of her page for a year as your whole opinion of the place. Being embarrassed before a guest made one morning seem more informative than two hundred.
     - id: b
@@ -688,13 +688,13 @@
       text: >-
         Settle him the old way, watch him closely, and be open with her about it tonight.
       outcome: >-
-        Her face changes, and by next month he is at a nursery. The advice was altered because fewer babies die this way. You heard it as a criticism of your own mothering, and answered with her child.
+        Her face changes, and by next month he is at a nursery. Sleeping on the front raises the risk of cot death, and watching does not make it safe. You heard the new advice as a criticism of your mothering, and answered with her child.
     - id: b
       kind: reason
       motive: justice
       xp: 20
       text: >-
-        Put him down on his back again and resign yourself to a long afternoon.
+        Soothe him, put him down on his back again, and expect a long afternoon.
       outcome: >-
         He sleeps for twenty minutes in all, and you sing until you are hoarse. You did your best with what was known then, and more is known now. She can go to work because your word holds when she is out.
     - id: c
@@ -702,9 +702,9 @@
       motive: anger
       xp: 0
       text: >-
-        Ring her now and ask what she wants you to do.
+        Ring her at work, so that she can hear what the rule is doing to him.
       outcome: >-
-        She listens to him crying from a stairwell, helpless, as you half intended. You knew what she wanted. It seemed only right that the person who made the rule should suffer some of it.
+        She listens to him crying from a stairwell, helpless. Had he seemed unwell, ringing would have been right, but you had nothing to ask. It seemed only fair that the person who made the rule should suffer some of it.
 
 - id: slipped-secret
   version: 1

@@ -317,9 +317,9 @@
       motive: courage
       xp: 20
       text: >-
-        Turn up at his flat tonight, uninvited.
+        Go round tonight, uninvited, and ring for help if he does not answer.
       outcome: >-
-        He opens at the third knock, just before you would have rung for help. You ask directly how bad it is, and stay while he tells you. Together you call the out-of-hours doctor. Intruding was much the smaller risk.
+        He opens at the third knock. You ask directly whether he has thought of suicide, and stay while he tells you. Together you ring a crisis line, and he is not left alone that night. Intruding was much the smaller risk.
 
 - id: self-made
   version: 1
@@ -364,7 +364,7 @@
     You gave up betting two years ago, after it took the holiday money. Five weeks ago you started again, in secret, and you are £640 up. Twice this month you have set yourself a limit and gone through it the same night. Your wife thinks you are checking the football scores.
   quoteId: discourses-2-11
   tryToday: >-
-    Find one temptation you keep beating by willpower alone, and put a real obstacle between you and it.
+    Put a real obstacle between you and one temptation that willpower keeps losing to. If it is betting, a gambling helpline can show you how.
   options:
     - id: a
       kind: emotion
@@ -406,7 +406,7 @@
       motive: wisdom
       xp: 20
       text: >-
-        Tell her that you cannot face Saturday, and would love a walk with her alone in a week or two.
+        Tell her honestly that you cannot face Saturday, and would love a walk with her in a week or two.
       outcome: >-
         She cries, and says that she had been dreading it for you. Saturday is a hard day anyway. You took an honest measure of your strength, as you would after any injury, and kept the friend while missing the party.
     - id: b
@@ -511,7 +511,7 @@
       motive: temperance
       xp: 25
       text: >-
-        Leave the watch on his wrist, and tell him about the day’s fishing without that part of it.
+        Say nothing of the promise, and tell him about the day’s fishing.
       outcome: >-
         He had never heard about your father falling in. The sight of the watch still catches you at times. Most likely an old man simply forgot, and on that riverbank he wanted you to have it, which remains true.
     - id: b
@@ -686,7 +686,7 @@
       motive: courage
       xp: 25
       text: >-
-        Say that you will hate it, that you will cope, and that she must be the one to choose.
+        Say honestly that you will hate it, that you will cope, and that she must choose.
       outcome: >-
         She takes it, and some of the winter is as bad as you expected. But when you say on the phone that you are all right, she believes you. She asked for the facts, and got them without a thumb on the scale.
     - id: b
@@ -772,7 +772,7 @@
       motive: anger
       xp: 0
       text: >-
-        Explain calmly why it is unreasonable to demand opinions from a baking account.
+        Explain why it is unreasonable to demand opinions from a baking account.
       outcome: >-
         It becomes your most discussed post. On a day when people were killed, you have published four paragraphs on how you are being treated. A few rude messages had struck you as the injustice that needed addressing.
 

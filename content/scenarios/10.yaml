@@ -21,7 +21,7 @@
       motive: courage
       xp: 15
       text: >-
-        Go up this evening, introduce yourself, and explain how much comes through the ceiling.
+        Go up this evening for a friendly word about how much comes through the ceiling.
       outcome: >-
         The monster is two years old and has a wooden fire engine. His father is appalled and promises a rug. You still hear it some mornings. They could not be considerate about something that they did not know.
     - id: c
@@ -153,7 +153,7 @@
       motive: courage
       xp: 20
       text: >-
-        Tell Rob that you have never liked it, and ask him to make sure the others drop it too.
+        Have a quiet word with Rob, and ask him to get the others to drop it too.
       outcome: >-
         He is astonished, then upset that you put up with it for thirty years. They slip a few times and kick each other. They had been going on the only evidence you ever gave them, which was laughter.
     - id: b
@@ -293,7 +293,7 @@
       motive: temperance
       xp: 20
       text: >-
-        Thank her for thinking of you, and say no.
+        Thank her warmly for thinking of you, and say no.
       outcome: >-
         She says, “Fair enough,” and turns to the man behind you. You feel like a criminal until about four o’clock. The hours she wanted were already promised to other people, and one or two of them to sleep.
     - id: b
@@ -379,9 +379,9 @@
       motive: justice
       xp: 20
       text: >-
-        Ring your aunt now and urge her to change nothing until she has asked her nurse.
+        Ring your aunt now, and urge her to keep taking her insulin and talk to her nurse.
       outcome: >-
-        She is disappointed, and takes her insulin. You add a short line to the chat for anyone else, and your father sulks until Sunday. Most of his nonsense can be left to pass, and you noticed that this could not.
+        She is disappointed, and has her injection. You tell the chat that stopping insulin can kill, and your father sulks until Sunday. Most of his nonsense can be left to pass, and you noticed that this could not.
 
 - id: clearing-the-gutter
   version: 1
@@ -686,7 +686,7 @@
       motive: craving
       xp: 0
       text: >-
-        Write to her honestly about the quarrel, and ask whether he was still upset.
+        Write to her about the quarrel, and ask whether he was still upset.
       outcome: >-
         In the worst month of her life she sits down to reassure you about a ladder. It helps for a day or so. You thought that you needed a pardon, and applied to someone who had asked you for a gift.
     - id: c
@@ -803,37 +803,37 @@
       outcome: >-
         You put the bins out after dark for three months. She had not blamed you, but begins to wonder what you knew. You assumed a verdict and went into hiding from it, when she could have used a friend.
 
-- id: rent-free
+- id: first-festival
   version: 1
-  title: Your son is very comfortable at home
-  tags: [family, adult child, money]
+  title: Your sixteen-year-old wants to go to a festival
+  tags: [family, teenager, trust]
   situation: >-
-    Your son came home for a few weeks after a breakup, eighteen months ago. He is twenty-eight, cheerful again, and earns nearly what you do. He pays nothing, and you have never asked him to. Your knees need you to drop a shift, which you cannot afford while feeding two. He has just bought a drone.
-  quoteId: meditations-6-27
+    Your daughter, sixteen, has never broken a curfew. She wants three nights at a music festival, camping with friends of her own age. The festival, half an hour away, admits under-eighteens by day but lets them camp only with an adult. Her friends plan to borrow identity cards. She has told you all this herself.
+  quoteId: letters-3-4
   tryToday: >-
-    If you have been hinting at something for weeks, put it into one sentence with a number or a date in it.
+    Before you refuse a request today, separate the part you object to from the rest, and see whether the rest can have a yes.
   options:
     - id: a
       kind: emotion
       motive: fear
       xp: 0
       text: >-
-        Tell him how tired work is making you, and give him the chance to offer.
+        Tell her that the answer is no, and put up with the sulking.
       outcome: >-
-        He is concerned, and orders you a foot spa. You add this to the evidence against him. A direct request felt as though it might drive him away, so you set him a test without telling him.
+        She hears that telling you everything gets her nothing, and next summer you are told about a sleepover. Only the nights were a problem. You refused the days as well, because a flat no let you stop imagining things.
     - id: b
       kind: reason
-      motive: justice
+      motive: wisdom
       xp: 20
       text: >-
-        Name a rent from the first of the month, and agree how long he will be staying.
+        Meet her halfway, with day tickets and a lift home each night.
       outcome: >-
-        He is wounded for two days and then sets up the payment. He had honestly not thought about it. You drop the Friday shift. Treating him as a grown man turns out to be something that you owed him too.
+        She says it is humiliating, and takes it. You spend three midnights in a muddy car park, hearing about bands. She had earned more freedom, and you gave her all of it that did not need a false card.
     - id: c
       kind: emotion
-      motive: anger
+      motive: craving
       xp: 0
       text: >-
-        Stop doing his meals and washing from today.
+        Thank her for being straight with you, and lend her the tent.
       outcome: >-
-        He asks if he has done something, and you say no. The house fills up with takeaway boxes and atmosphere. You are sure that he ought to know without being told, although for eighteen months you have told him it was fine.
+        You are the best parent in her year for a week. On Saturday she needs a steward’s help and dares not ask, being officially nineteen. You wanted her delight so much that you let her honesty stand in for a safe plan.

@@ -196,7 +196,7 @@
       motive: justice
       xp: 25
       text: >-
-        Explain that anything you write would have to include the pool, so he may prefer to ask elsewhere.
+        Tell him honestly that anything you write would have to include the pool, so he may prefer to ask elsewhere.
       outcome: >-
         He goes quiet and says that he thought you liked him. You do, and you offer to recommend him for any front desk in the county. A stranger was going to trust your word with other people’s children.
     - id: c
@@ -348,40 +348,40 @@
       outcome: >-
         It sticks in your throat the first time. By the fourth it has begun to mean this particular cross, damp person. You wanted your grandmother’s name to be carried by someone you love, and it is.
 
-- id: hijacked-account
+- id: uniform-photo
   version: 1
-  title: Your account is messaging everyone you know
-  tags: [online, scam, embarrassment]
+  title: A proud grandmother has posted too much
+  tags: [online, privacy, tact]
   situation: >-
-    Yesterday you clicked a link promising to show who had viewed your profile. Overnight your account sent the same link to six hundred contacts, including clients and your former father-in-law. You have changed the password and got control back. You work in IT support. Some of the messages show as opened.
-  quoteId: enchiridion-35
+    In a public gardening group with forty thousand members, a woman you know slightly has posted her sunflowers. Her small grandson stands beside them in his school jumper, with her house number and the street sign in view. It has been up ten minutes. She is new to all this, easily mortified, and online now.
+  quoteId: meditations-10-4
   tryToday: >-
-    Tell someone about a mistake of yours that they could easily make too, with the embarrassing detail left in.
+    If you have something to correct today, choose the smallest audience that will get it put right.
   options:
     - id: a
-      kind: reason
-      motive: justice
-      xp: 20
-      text: >-
-        Write to all six hundred that you fell for it, and how to be safe if they did too.
-      outcome: >-
-        Your colleagues will be enjoying this until you retire. Nine people reply that they had clicked and have now changed their passwords. They opened it because it had your name on it, so the warning had to have your name too.
-    - id: b
       kind: emotion
       motive: pride
       xp: 0
       text: >-
-        Post a general reminder that a scam is going round, with some professional tips.
+        Say under the picture what it gives away, so that everybody learns from it.
       outcome: >-
-        It gets a few likes from people who do not connect it with the message they trusted. Your aunt loses her account on Thursday. You wanted to give the warning while remaining the expert, and removed the useful part.
-    - id: c
+        Two hundred people who had seen only sunflowers now enlarge the street sign. She deletes her account. One person needed to know, and you preferred the version in which you were seen knowing it.
+    - id: b
       kind: emotion
       motive: fear
       xp: 0
       text: >-
-        Unsend as many as you can, and help anyone who gets in touch.
+        Admire the sunflowers, and leave her family to her.
       outcome: >-
-        Those who already clicked now have no trace of what did it, and no reason to get in touch. You went to work on the evidence, because the harm that felt most pressing was to your reputation.
+        The picture is still there in the autumn, much shared. Minding your own business suits a choice that someone has made, and she had not noticed making one. You were chiefly anxious not to seem a busybody.
+    - id: c
+      kind: reason
+      motive: justice
+      xp: 10
+      text: >-
+        Have a tactful word in private, and say nothing on the thread.
+      outcome: >-
+        She is flustered, and needs telling twice how to crop it. By teatime the sunflowers are back without the boy. Nobody else ever knows that there was a mistake, which took nothing away from mending it.
 
 - id: fourteen-months
   version: 1
@@ -391,7 +391,7 @@
     Your wife died fourteen months ago, and it is getting heavier. You live on toast, the post is unopened since summer, and most days you do not dress. You have told everyone that you are bearing up. Your daughter, arriving unannounced, has seen it all, and asks if she may book the doctor and come with you.
   quoteId: meditations-7-7
   tryToday: >-
-    When someone who cares asks how you are today, give an answer one notch truer than your usual one.
+    Think of one daily task that has been slipping, and let someone who cares about you see it as it is.
   options:
     - id: a
       kind: emotion
@@ -493,7 +493,7 @@
   title: The children want him at the school play
   tags: [love, divorce, jealousy]
   situation: >-
-    Your ex-wife’s partner has been around for a year. He is decent, has never tried to replace you, and taught your son to ride a bike on a weekend that was not yours. Each family gets three seats for the school play. Your daughter, watching your face, asks whether Martin can have the third.
+    Your ex-wife’s partner has been around for a year. He is decent, has never tried to replace you, and taught your son to ride a bike on a weekend that was not yours. Each family gets three seats for the school play. Your daughter, watching your face, asks whether Gareth can have the third.
   quoteId: discourses-3-24-c
   tryToday: >-
     Think of someone else who is good to a person you love. Say one appreciative thing about them in that person’s hearing.
@@ -581,7 +581,7 @@
       motive: justice
       xp: 20
       text: >-
-        Say that she has always pulled her weight with you, and that cover is a matter for the manager.
+        Say calmly that she has always pulled her weight with you, and that cover is a matter for the manager.
       outcome: >-
         They are not satisfied, and go on thinking a little less of her. That is a price she chose with her eyes open. You could have cleared her name in a sentence, and the sentence did not belong to you.
     - id: c

@@ -38,7 +38,7 @@
   title: You are always the one who texts first
   tags: [friends, messages, effort]
   situation: >-
-    Scrolling back, you notice that you have started every conversation with Idris for two years. He always answers gladly and has never turned down a plan. When your father was in hospital, he drove you there four nights running. You have a free Thursday and would like a curry.
+    Scrolling back, you notice that you have started every conversation with Idris for two years. It had never bothered you. He always answers gladly and has never turned down a plan. When your father was in hospital, he drove you there four nights running. You have a free Thursday and would like a curry.
   quoteId: meditations-1-14
   tryToday: >-
     Message someone whose turn it is to message you. Before you send it, recall one thing they have done that you never had to ask for.
@@ -64,7 +64,7 @@
       motive: fear
       xp: 0
       text: >-
-        Tell him honestly that it feels one-sided, and ask where you stand.
+        Tell him that it looks one-sided, and ask whether he really wants the friendship.
       outcome: >-
         He is mortified, and sets a reminder to text you on Mondays. The messages read like a reminder. You wanted proof that he cares, though four nights in a hospital car park had already supplied it.
 
@@ -146,40 +146,40 @@
       outcome: >-
         Nobody notices that it is a protest. You miss the talk in which the next project gets shared out, and your kitchen faces a wall. The office was supposed to feel your absence, and you are the one who does.
 
-- id: fifth-system
+- id: morning-tablet
   version: 1
-  title: A better way to organise your list
-  tags: [habits, procrastination, planning]
+  title: Did you take it this morning or not?
+  tags: [habits, forgetting, routine]
   situation: >-
-    You have just finished your fifth book on getting organised, and this one makes real sense. Saturday morning is clear. Your list, which has moved through three apps since spring, still holds the same three items: renew the passport, ring the roofer, write to your godmother.
-  quoteId: discourses-1-4
+    You take one tablet a day for your thyroid, willingly, and your doctor has said that regularity matters. Since you went on to rotating shifts, you have missed it five times in a month, and twice could not remember either way. No two of your mornings are alike. Today’s is safely taken.
+  quoteId: discourses-1-27-b
   tryToday: >-
-    Find the oldest item on your list and give it ten minutes before you rearrange, rewrite or read anything.
+    Choose one thing you keep forgetting, and tie it to something you do every day without fail, such as cleaning your teeth.
   options:
     - id: a
       kind: emotion
-      motive: craving
+      motive: pride
       xp: 0
       text: >-
-        Spend the morning moving the list over to the new method.
+        Take tomorrow’s when you wake, and make no more fuss about it.
       outcome: >-
-        By one o’clock the three tasks have colours, contexts and a weekly review. Arranging them gave you the pleasant feeling of having done them, and that feeling is what the last four books sold you too.
+        That works until the next run of nights. Plain resolve is the cure for reluctance, and you were never reluctant. A box with the days on it seemed to be for old people, so you went on guessing.
     - id: b
+      kind: reason
+      motive: wisdom
+      xp: 10
+      text: >-
+        Spend the evening setting up a system, with a new pill box and alarms.
+      outcome: >-
+        It feels like a lot of apparatus for one small tablet, and a colleague teases you about the beeping. On Thursday you cannot remember, look, and know. Your old routine had been doing the remembering, and you have replaced it.
+    - id: c
       kind: emotion
       motive: fear
       xp: 0
       text: >-
-        Take an hour to write honestly about why you keep putting these things off.
+        Go to your manager tomorrow and give up the shifts.
       outcome: >-
-        You fill four perceptive pages, and the roofer stops answering at noon. Understanding yourself seemed to have to come first. It was also the one activity on offer that involved no awkward call and no overdue apology.
-    - id: c
-      kind: reason
-      motive: courage
-      xp: 10
-      text: >-
-        Leave the list in the mess it is in, and go looking for your old passport.
-      outcome: >-
-        It takes twenty minutes to find and fifteen to renew. With that done, the roofer seems a small matter. Three tasks never needed a system, and you have read enough by now to start on any of them.
+        You lose the allowance and the team you liked, and still forget it on holiday. Five lapses frightened you into thinking that your whole life was the trouble, before you had tried anything costing three pounds.
 
 - id: aunt-herbal-cure
   version: 1
@@ -239,7 +239,7 @@
       motive: courage
       xp: 20
       text: >-
-        Halt the group, say you misread the map, and march them back uphill.
+        Stop the group, say you misread the map, and lead them back uphill.
       outcome: >-
         There are groans, and a joke that will follow you for years. Everyone is at the cars by dusk. The forty minutes were already spent, and the only thing left to decide was whether to add to them.
     - id: c
@@ -256,7 +256,7 @@
   title: Your father is selling the house you grew up in
   tags: [family, parents, change]
   situation: >-
-    Three years a widower, your father is 74, sharp and solvent. He announces that he is selling the family house to buy a small flat and travel with Maureen from his Italian class. His solicitor has been through it all. He would like your boxes out of the loft by June.
+    Three years a widower, your father is 74, sharp and solvent. He announces that he is selling the family house to buy a small flat and travel with Sylvia from his Italian class. His solicitor has been through it all. He would like your boxes out of the loft by June.
   quoteId: meditations-7-18
   tryToday: >-
     Notice one choice of a relative’s that you would not make and that harms nobody. Ask them what they are looking forward to about it.
@@ -274,7 +274,7 @@
       motive: fear
       xp: 0
       text: >-
-        Take Maureen to lunch and ask, in a friendly way, about her own plans.
+        Take Sylvia to lunch and ask, in a friendly way, about her own plans.
       outcome: >-
         She understands perfectly that she is being interviewed, and so does he. There was no sign of anything wrong, and a solicitor had looked. You treated his happiness as a symptom, and he now tells you less.
     - id: c
@@ -292,7 +292,7 @@
   tags: [strangers, travel, refusing]
   situation: >-
     You paid extra for an aisle seat on a six-hour flight, because your knee locks unless you can straighten it. A man asks if you would swap so that he can sit beside his girlfriend. His is a middle seat, twelve rows back. Both are well, and the queue behind is listening.
-  quoteId: enchiridion-35
+  quoteId: meditations-8-30
   tryToday: >-
     Turn down one small request today in a single friendly sentence. Notice the urge to add a second.
   options:
@@ -426,40 +426,40 @@
       outcome: >-
         The post is widely admired, and the junior employee who signed the letter gets a week of abuse. Refusing took one private line. The rest was a way of being paid for it after all, in applause.
 
-- id: four-days-after
+- id: spoken-offer
   version: 1
-  title: Four days since the final interview
-  tags: [work, job hunting, waiting]
+  title: The new job is yours, they say, on the phone
+  tags: [work, offer, resigning]
   situation: >-
-    The final interview went well, and you sent your thanks that evening. They said they would decide within two weeks. It is day four, and you have refreshed your inbox eleven times since breakfast. Another decent vacancy closes at midnight, though you want it much less.
-  quoteId: on-the-shortness-of-life-9-b
+    A rival firm rings to offer you the job, subject to references and a budget meeting next week. They sound certain. Your present manager has been good to you, and you dislike keeping things from her. Your notice period gives her two months to replace you. This afternoon she asks, in passing, how things are.
+  quoteId: on-tranquillity-of-mind-13
   tryToday: >-
-    Name one answer you are waiting for. Write down the date on which it would be reasonable to chase it, and do not look before then.
+    Find one thing you are treating as settled that still has an “if” attached. Say it over with the “if” put back.
   options:
     - id: a
-      kind: reason
-      motive: wisdom
-      xp: 15
-      text: >-
-        Spend the afternoon applying for the job you want less.
-      outcome: >-
-        It is hard to sound keen, and the letter takes three drafts. The first employer stays silent until day thirteen. Their decision left your hands when you left the room, and this application was the part still in them.
-    - id: b
       kind: emotion
       motive: fear
       xp: 0
       text: >-
-        Send the panel a short, warm note to ask how things stand.
+        Tell her today that you are leaving, and offer to help find your successor.
       outcome: >-
-        Someone replies that they will decide within two weeks. You now have that sentence to analyse as well, and midnight passes. The note felt like doing something, but its only job was to get you reassured.
-    - id: c
+        The budget meeting is put off, and then the post is frozen. She is kind about it, and gives the spring project to someone who is staying. You could not bear a week of feeling secretive, and announced a thing that was not yet true.
+    - id: b
       kind: emotion
       motive: craving
       xp: 0
       text: >-
-        Trust how well it went, and stop looking for now.
+        Mention the offer, and ask what she can do about your pay.
       outcome: >-
-        You spend a pleasant week choosing your route to work. The other vacancy closes. What felt like calm confidence was a decision that the job was already yours, made by the one person with no vote.
+        She asks to see it in writing, and there is a pause. You had not even wanted to stay. One piece of good news made you hungry for a second, and you spent the first before it had arrived.
+    - id: c
+      kind: reason
+      motive: temperance
+      xp: 20
+      text: >-
+        Talk about this week’s work, and keep the news to yourself until it is on paper.
+      outcome: >-
+        It is an uncomfortable fortnight, and you feel sly whenever she is nice. But you have told no lie, and she will get every day of her notice. So far all you have is a friendly voice with two conditions attached.
 
 - id: carers-relief
   version: 1
@@ -492,44 +492,44 @@
       motive: courage
       xp: 20
       text: >-
-        Tell her that a good part of what you feel is relief.
+        Tell her honestly that a good part of what you feel is relief.
       outcome: >-
         She lets out a breath and says she sometimes longs for it. You both cry a little. Being glad that a hard thing is over takes nothing from the person you did it for, and you can miss her while you rest.
 
-- id: bakery-corner
+- id: fevered-run
   version: 1
-  title: The bakery on the way home
-  tags: [habits, temptation, routine]
+  title: Your running shoes are by the door, and you ache
+  tags: [habits, rest, discipline]
   situation: >-
-    You have decided to stop buying a pastry on the walk home; it spoils your supper and costs £70 a month. In three weeks you have got past the bakery twice. The smell reaches you at the corner, when you are at your most tired. The canal path takes four minutes longer.
-  quoteId: on-anger-1-7
+    After years of false starts, you have run three mornings a week since January, through sleet and hangovers, by never listening to excuses. Today is a running day. You were shivering in the night, your chest is tight, and the thermometer says 38.4. The familiar voice suggests staying in bed.
+  quoteId: letters-20-2
   tryToday: >-
-    Pick one temptation you usually lose to, and arrange not to meet it today. Move it, or move yourself.
+    Write down the one or two conditions that really excuse you from a good habit, so that you need not argue it out each time.
   options:
     - id: a
+      kind: reason
+      motive: wisdom
+      xp: 15
+      text: >-
+        Skip it, get advice about your chest, and start again when you are well.
+      outcome: >-
+        You miss nine days, and the first run back is a wheezy plod. The voice was the same as ever, but this time it had a thermometer on its side. You took up running to look after a body, and did so today.
+    - id: b
+      kind: emotion
+      motive: fear
+      xp: 0
+      text: >-
+        Put your shoes on and do one slow mile, however little you want to.
+      outcome: >-
+        You finish it sitting on a stranger’s wall, and are ill for twice as long. You believed that one missed morning would turn you back into the person who never went, and so could not tell a reason from an excuse.
+    - id: c
       kind: emotion
       motive: pride
       xp: 0
       text: >-
-        Keep to your route, and treat the bakery as daily training in self-command.
+        Stay in bed today, and add the miles to Saturday.
       outcome: >-
-        You win on Monday and lose the rest of the week, so that what you mostly practise is giving in. Going round seemed beneath a serious person. The score already stood at thirteen to two.
-    - id: b
-      kind: reason
-      motive: temperance
-      xp: 15
-      text: >-
-        Avoid that street and go by the canal.
-      outcome: >-
-        It feels like cheating, and there is no victory to report. You just arrive home hungry, day after day, until the habit starves. Knowing which fights you lose at six in the evening is a large part of self-command.
-    - id: c
-      kind: emotion
-      motive: craving
-      xp: 0
-      text: >-
-        Go in as usual, and buy a tea in place of the pastry.
-      outcome: >-
-        The tea works for two days. On the third you are standing at the counter with your card out, and the almond ones have just come from the oven. The plan was drawn up by the part of you that wanted to be in the shop.
+        On Saturday you are barely upright and owe yourself eight miles. The debt grows until you dread the whole business. You would allow that you were ill, provided that the record ended up showing no sign of it.
 
 - id: syndicate-wins
   version: 1
@@ -562,44 +562,44 @@
       motive: temperance
       xp: 25
       text: >-
-        Go in, put up with the awkward hush, and get each of them to say what they will buy.
+        Go in, congratulate them warmly, and ask what they are going to buy.
       outcome: >-
         It stings badly, and does again when the first new car appears. But they are so relieved that somebody hugs you. You own exactly what you owned on Friday, when you did not think of yourself as robbed.
 
-- id: forum-favourite
+- id: two-screenshots
   version: 1
-  title: Your best member breaks the rule
-  tags: [online, moderating, fairness]
+  title: A member demands that you ban another tonight
+  tags: [online, fairness, accusation]
   situation: >-
-    You moderate a forum for keepers of tropical fish. Personal abuse earns a week’s suspension, and you have given three this year, all for first offences. Last night Gordon, who answers half the questions and pays towards the server, called a beginner a moron who should not be allowed pets.
-  quoteId: meditations-6-2
+    You moderate a forum for keepers of tropical fish. A popular member sends you a screenshot showing that a newcomer took £60 for a filter and never posted it. She wants him banned and named tonight. He has nothing else for sale, and has not been online since Tuesday. You have heard only her side.
+  quoteId: on-anger-2-22
   tryToday: >-
-    Recall something you excused in a person you like. Ask what you said when somebody you dislike did the same.
+    When you hear a complaint about someone today, ask yourself what their first sentence would be if they were in the room.
   options:
     - id: a
+      kind: emotion
+      motive: anger
+      xp: 0
+      text: >-
+        Ban him under the rule on cheating, with the standard notice.
+      outcome: >-
+        On Sunday he writes from his father’s bedside, with a tracking number. The parcel is at her depot. The notice has been read four hundred times by then. You felt the wrong so keenly that checking it seemed like taking his side.
+    - id: b
       kind: reason
       motive: justice
       xp: 20
       text: >-
-        Suspend Gordon for a week, with the standard message.
+        Tell her you will look into it, write to him, and decide nothing for a few days.
       outcome: >-
-        He stays away for a month and stops his contribution. Questions go unanswered. The beginner posts again, though, and so do two people who had only ever read. A rule is worth having when it holds for someone you need.
-    - id: b
+        She calls you spineless in front of everyone, and several agree. He may yet turn out to be a cheat, and can be banned just as thoroughly on Monday. Nobody else stood to lose by the delay, so you could afford to hear him.
+    - id: c
       kind: emotion
       motive: fear
       xp: 0
       text: >-
-        Remove the post and have a frank word with him in private.
+        Send her the £60 yourself and close the thread.
       outcome: >-
-        He is gracious about it. One of the three you suspended asks in public where her private word was, and you cannot tell her. You weighed what he might take away, and called the result discretion.
-    - id: c
-      kind: emotion
-      motive: pride
-      xp: 0
-      text: >-
-        Give him a fortnight, since he should know better.
-      outcome: >-
-        Nobody can accuse you of favouritism, which was the purpose of the second week. Gordon has been punished double for being your friend. The penalty was set by how you wished to look, and that is also a kind of partiality.
+        She is quiet at once, which is what you were buying. Everyone assumes that he is guilty, and you still do not know. Being shouted at for a weekend had looked worse than leaving the actual job undone.
 
 - id: why-you-left
   version: 1
@@ -667,7 +667,7 @@
       motive: courage
       xp: 20
       text: >-
-        Tell him you want your Thursdays back to yourself.
+        Tell him gently that you want your Thursdays back.
       outcome: >-
         He is hurt for an evening and asks why you never said. The next week he waves you off, a little stiffly. You come home with things to tell him, glad to see him, as you had stopped being.
 
@@ -677,9 +677,9 @@
   tags: [strangers, gratitude, favour]
   situation: >-
     You find a phone on the tram, answer it when it rings, and cross the city in your lunch hour to return it. The owner takes it on her doorstep, inspects the screen for cracks, says “Right,” and shuts the door. You have twenty-five minutes to get back, and her number.
-  quoteId: meditations-7-73
+  quoteId: meditations-5-6
   tryToday: >-
-    Do one useful thing today that nobody can trace to you, and tell no one.
+    Recall a favour for which you are still waiting to be thanked. Say what it achieved, and count it as finished.
   options:
     - id: a
       kind: reason
@@ -714,7 +714,7 @@
     For four months you have woken at five and felt nothing much about anything. Food is dull, and so are your friends. Work and home are in good order. You have tried walking, early nights and a page of Marcus Aurelius each morning, faithfully, and it is getting slightly worse.
   quoteId: meditations-7-7
   tryToday: >-
-    Name one trouble you have been handling alone for over a month. Tell one person who is in a position to help.
+    Name one trouble you have handled alone for over a month, and tell someone who can help. If life has stopped seeming worth it, ring a crisis line now.
   options:
     - id: a
       kind: emotion
@@ -754,7 +754,7 @@
   title: Twenty years of coming home smaller
   tags: [friends, put-downs, ending]
   situation: >-
-    You have known Carys since college, and for years now you have left every lunch feeling stupid. Your job, your clothes and your partner are all material. You have raised it twice. The second time, she did an impression of you raising it. She has just sent dates for next month.
+    You have known Imogen since college, and for years now you have left every lunch feeling stupid. Your job, your clothes and your partner are all material. You have raised it twice. The second time, she did an impression of you raising it. She has just sent dates for next month.
   quoteId: letters-7-8
   tryToday: >-
     After you see someone today, notice whether you are better or worse for the hour. Ask the same about your effect on them.
@@ -799,7 +799,7 @@
       motive: anger
       xp: 0
       text: >-
-        Tell her calmly what the past year has involved, so that she never asks anyone again.
+        Tell her what the past year has involved, so that she never asks anyone again.
       outcome: >-
         She is devastated, as intended. Your husband returns with the drinks to find that eight people know. The lesson may have been due, but you paid for it with something that was half his.
     - id: b

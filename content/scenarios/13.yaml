@@ -173,75 +173,75 @@
       outcome: >-
         Someone in the queue laughs, and he doubles his volume. The supervisor now has two difficult customers and still no idea what happened. You went for the person who deserved something, and overlooked the one who needed something.
 
-- id: juniors-report
+- id: wrong-year-slide
   version: 1
-  title: The report is good, and not how you would put it
-  tags: [work, delegating, control]
+  title: Your trainee gets a date wrong in front of the client
+  tags: [work, mistake, tact]
   situation: >-
-    Anjali’s first report for the trustees goes out tomorrow. You have checked it: the figures are right, the argument is clear and the recommendation is sound. She opens with the conclusion, where you would build up to it, and her sentences are shorter than yours. The evening is free and the file is open.
-  quoteId: meditations-4-24
+    Anjali is giving her first presentation to a client, and after a shaky start she has the room. In passing, she says that your firm was founded in 1998. It was 1989. Nothing turns on it, and all her prices and deadlines are right. You are known for your accuracy, and are sitting beside her.
+  quoteId: on-anger-3-36-b
   tryToday: >-
-    Let one thing be done someone else’s way today, with no adjustment and no remark.
+    Before you correct anyone today, ask what would go wrong if the error stood until you were alone with them.
   options:
     - id: a
       kind: emotion
       motive: pride
       xp: 0
       text: >-
-        Polish it tonight, and leave her name on it as sole author.
+        Give the right year in four words, and hand straight back to her.
       outcome: >-
-        The trustees praise a report she hardly recognises. Next time she sends you something rougher, since you will rewrite it anyway. You could not point to a fault, only to places where it failed to sound like you.
+        She apologises, loses her place, and looks at you before every figure that follows. So does the client. The date mattered to nobody, but you could not sit beside an error in case it was thought to be yours.
     - id: b
       kind: emotion
       motive: fear
       xp: 0
       text: >-
-        Send it with a note saying it is her first, and you welcome comments.
+        Send the client a correction this afternoon, with a copy to her.
       outcome: >-
-        Invited to find weaknesses, the trustees find some. The note looked protective, and the person it protected was you, in case anyone should think you had not noticed the style. She reads it too.
+        The client had not noticed, and now wonders what else needs checking. Anjali learns of it from her inbox. You imagined some future day on which the slip would be discovered, and insured yourself at her expense.
     - id: c
       kind: reason
       motive: temperance
       xp: 15
       text: >-
-        Forward it to the trustees as it stands, and let Anjali know that you changed nothing.
+        Let it pass for now, and mention it privately afterwards.
       outcome: >-
-        You wince once more at the opening and press send. The trustees accept the recommendation without mentioning the prose. Your job was to see that it was right, and you had finished that an hour ago.
+        It itches for the remaining twenty minutes. In the lift you tell her what went well and then the year, and she groans and writes it down. A wrong price would have needed you at once; this could wait for a better room.
 
-- id: ring-in-the-sea
+- id: his-workshop
   version: 1
-  title: Your wedding ring is somewhere in the bay
-  tags: [loss, ring, holiday]
+  title: Your son has hired a skip for Saturday
+  tags: [loss, belongings, widow]
   situation: >-
-    Your wedding ring slipped off in the surf on the second day of a week in Portugal. You spent the third with a local man and his metal detector, and he says the tides will have buried it by now. The police have your details. On the fourth morning the children ask about the boat trip.
-  quoteId: on-the-happy-life-22
+    Your husband died seven weeks ago. You are eating, seeing friends and getting through the paperwork. His workshop is as he left it, and some evenings you like to sit there. Nobody needs the space, and you are not moving. Your son, who thinks it is holding you back, has hired a skip for Saturday.
+  quoteId: letters-63-7
   tryToday: >-
-    Pick up one object you treasure and say what it stands for. Check whether that would survive losing it.
+    If someone is hurrying you over a thing that has no deadline, thank them and say when you will think about it again.
   options:
     - id: a
       kind: emotion
-      motive: grief
+      motive: pride
       xp: 0
       text: >-
-        Send the family on the boat, and spend a last morning on the beach.
+        Choose three of his tools to keep, and help carry out the rest.
       outcome: >-
-        One last morning becomes three. In the photographs of the dolphins there is one parent. Stopping felt like saying that the marriage did not matter, so you spent the week away from the person you married.
+        Everyone says how well you are doing. On Monday evening you open the door on a swept floor, and have nowhere to sit. You wanted to be seen coping, and gave up one of the ways in which you were.
     - id: b
       kind: reason
       motive: wisdom
-      xp: 20
+      xp: 25
       text: >-
-        Give the ring up for lost, sad as it makes you, and buy four tickets for the morning boat.
+        Say that you are not ready, and leave it all where it is for now.
       outcome: >-
-        Your thumb goes to the bare place all day, and passing the bay is hard. The youngest is sick and the eldest sees a dolphin. Everything the ring stood for is on the boat, wanting sun cream.
+        He loses the deposit and worries aloud to his sister. One evening he comes and sits there with you, and picks up a chisel. Your life is going on, and the room is helping. It can be cleared when it has stopped.
     - id: c
       kind: emotion
-      motive: craving
+      motive: anger
       xp: 0
       text: >-
-        Find a jeweller in town, and have it copied before you fly.
+        Cancel the skip, and ask him for his key back.
       outcome: >-
-        It takes two afternoons and the rest of the holiday money, and it looks wrong because it has no scratches. You wanted the feeling gone by Saturday. A new ring could have waited until you were done missing the old one.
+        He puts it on the table and does not ring for a fortnight. Hiring a skip was the only thing he had been able to think of doing. You saw someone throwing his father away, and forgot that he had lost one.
 
 - id: back-seat-echo
   version: 1
@@ -258,7 +258,7 @@
       motive: pride
       xp: 0
       text: >-
-        Explain gently that some words are only for grown-ups, and that she must not use them.
+        Explain that some words are only for grown-ups, and that she must not use them.
       outcome: >-
         She learns that contempt is a privilege of age, and saves the word for nursery. You located the problem in the back seat. She is only a very accurate recording, and tomorrow you will be making another.
     - id: b
@@ -433,7 +433,7 @@
       motive: anger
       xp: 0
       text: >-
-        Say politely that you will stay in the bed until someone gives you a date.
+        Say that you will stay in the bed until someone gives you a date.
       outcome: >-
         You stay until seven, hungry, and a more senior person tells you the same thing. The clerk has gone home with her list. You behaved as though someone were withholding a theatre, when there was a stranger on the table in it.
     - id: b
@@ -470,7 +470,7 @@
       text: >-
         Accept, but share your location with a friend and get out a street early.
       outcome: >-
-        You spend twenty minutes with your hand near the door, and he insists on the right street. Your precautions show that you had seen the risk. You ran it anyway, because seeming rude felt like the nearer danger.
+        You spend twenty minutes with your hand near the door, and he insists on the right street. The pressure was his doing, and it is hard to resist. It worked by making rudeness feel like the nearer danger, though you owed him no politeness.
     - id: b
       kind: emotion
       motive: pride
@@ -484,7 +484,7 @@
       motive: courage
       xp: 20
       text: >-
-        Have the staff call you a cab, and wait for it beside them.
+        Quietly ask the staff to call you a cab, and wait for it beside them.
       outcome: >-
         He says you are being ridiculous, and perhaps he would only have driven you home. You will never know, and do not need to. He had overruled three small refusals, which was enough to go on.
 
@@ -572,7 +572,7 @@
   tags: [work, harassment, reporting]
   situation: >-
     A month ago you told a senior partner, in writing, to stop touching your shoulders and messaging you at night. He apologised. Last week the hand was back, and there are five new messages, all saved. The firm has a complaints procedure that bypasses him. Your training contract has a year to run.
-  quoteId: meditations-11-9
+  quoteId: enchiridion-35
   tryToday: >-
     Find out today whom you would go to if you or a colleague were mistreated at work. Write down the name.
   options:
@@ -591,7 +591,7 @@
       text: >-
         Speak to him face to face, firmly, and give him one last chance.
       outcome: >-
-        He apologises beautifully, with the door shut, and is good for nine days. He was clear about your wishes a month ago. Another private warning felt brave, and it put off the step that really frightens you.
+        He apologises beautifully, with the door shut, and is good for nine days. Anyone might dread a complaint in your position. But he understood your wishes a month ago, and you owe him neither another chance nor a meeting alone.
     - id: c
       kind: reason
       motive: courage
@@ -671,40 +671,40 @@
       outcome: >-
         The money lasts beautifully. After the third refusal they stop knocking, and you hear them come home through the wall. You treated every pound as a danger, when ten minutes of arithmetic would have shown you what was safe to enjoy.
 
-- id: promised-cot
+- id: recalled-heater
   version: 1
-  title: A better offer for the cot
-  tags: [online, selling, promise]
+  title: The heater you sold is on a recall list
+  tags: [online, promise, selling]
   situation: >-
-    You listed your son’s old cot for £40 and told a woman it was hers. She has borrowed a car and is coming at six. At five, someone else messages to offer £90, and you realise that you priced it far too low. The extra would be welcome, though you can manage without.
-  quoteId: meditations-3-7
+    You listed an old heater for £20 and promised it to a student, who says her room is freezing. She is coming at six. At five, looking up the manual, you find that the model was recalled for catching fire. You message her. She replies that she will take her chances; she shares with five others.
+  quoteId: discourses-2-15
   tryToday: >-
-    Keep one small arrangement today exactly as you made it, even though something better has come up.
+    Look at one promise you made before you knew what you know now. Ask whether keeping it still does the good you intended.
   options:
     - id: a
-      kind: emotion
-      motive: craving
-      xp: 0
+      kind: reason
+      motive: justice
+      xp: 25
       text: >-
-        Be open with her about the new offer, and give her the chance to match it.
+        Go back on the deal, and send her a link to some other listings.
       outcome: >-
-        She is already on the road, and pays £90 with a tight face. You were transparent throughout. But she had a promise at four o’clock and an auction at five, and all that changed was what you stood to get.
+        She says that she is an adult and you have wasted her evening, and leaves you one star. She may be cold tonight. You had promised a working heater, which this is not, and five people upstairs had agreed to nothing.
     - id: b
       kind: emotion
       motive: pride
       xp: 0
       text: >-
-        Hand over the cot for £40, and tell her what you turned down.
+        Keep your word, and hand it over at six with the recall notice taped on.
       outcome: >-
-        She apologises, hunts through her bag for another ten and leaves feeling like a charity case. You kept your word and then charged for it in gratitude. She had only bought a cot at the price on the advert.
+        The notice is in the bin by seven. You listen to sirens differently all winter. Being someone who never breaks a promise mattered so much that you did not look at what the promise had turned into.
     - id: c
-      kind: reason
-      motive: justice
-      xp: 10
+      kind: emotion
+      motive: fear
+      xp: 0
       text: >-
-        Reply to the second buyer that it has gone, and find the bag of screws.
+        Let her have it for nothing.
       outcome: >-
-        She arrives at ten past six, hands over two twenties and never knows. You think about the fifty pounds a few times that week. The mistake in the price was yours, and you did not pass it on to her.
+        She is delighted, and it is exactly as likely to catch fire. You could not face disappointing her, and felt that if no money changed hands, whatever happened would have less to do with you.
 
 - id: voted-other-way
   version: 1
@@ -721,7 +721,7 @@
       motive: wisdom
       xp: 20
       text: >-
-        Say you do want, and let her get to the end.
+        Say yes, and listen carefully to the end.
       outcome: >-
         Two of her reasons seem mistaken to you, and the third concerns her brother’s town, which you knew nothing about. Your vote would be the same. Your theory of the people who voted otherwise has met a fact and needs some work.
     - id: b
@@ -772,7 +772,7 @@
       motive: anger
       xp: 0
       text: >-
-        Write back listing what he did, and send a copy to each of the relatives.
+        List what he did, and send it to every relative tonight so that he has to admit it.
       outcome: >-
         It is all true, and yours to tell whenever you choose. Sent tonight, to make him pay, it puts your childhood to a family vote. You spend the winter waiting on an admission, with your peace back in his hands.
 
@@ -791,7 +791,7 @@
       motive: pride
       xp: 0
       text: >-
-        Get out your hospital letter and take him calmly through the diagnosis.
+        Get out your hospital letter and take him through the diagnosis.
       outcome: >-
         He reads it and grunts, and thirty commuters now know about your heart. You have been acquitted by a man with no right to try you. His good opinion seemed so necessary that you paid for it with your privacy.
     - id: b
@@ -807,7 +807,7 @@
       motive: courage
       xp: 15
       text: >-
-        Say that you do need it, and go back to your book.
+        Say quietly that you do need it, and go back to your book.
       outcome: >-
         He mutters, and some of the carriage probably sides with him. You read the same paragraph until your stop. He is mistaken about a stranger, which is a small misfortune of his, and you get home upright.
 

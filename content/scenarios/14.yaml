@@ -50,7 +50,7 @@
       text: >-
         Fetch him, get him to bed with some water, and take up the lie tomorrow afternoon.
       outcome: >-
-        You grip the wheel for eleven miles and look in on him twice. Sunday’s talk is stern and costs him two weekends. He has found that the promise holds, which will matter the next time someone drunk picks up the keys.
+        You grip the wheel for eleven miles, settle him on his side and keep checking. Sunday’s talk is stern and costs him two weekends. He has found that the promise holds, which will matter the next time someone drunk picks up the keys.
     - id: b
       kind: emotion
       motive: anger
@@ -91,7 +91,7 @@
       motive: justice
       xp: 30
       text: >-
-        Write it up as a failure, with all forty plots left in it.
+        Write up the result honestly, with all forty plots left in.
       outcome: >-
         It goes to a minor journal and does little for your job hunt. Some farmers are spared an expense. You set out to learn whether the thing works, and you have; the answer was never the part you controlled.
     - id: c
@@ -274,7 +274,7 @@
       motive: justice
       xp: 25
       text: >-
-        Have the room drink to Mei, then give the speech of thanks you came with.
+        Propose a warm toast to Mei, then give the speech of thanks you came with.
       outcome: >-
         There is a pang as you lift the glass, forty years old and quite sharp. It passes while they cheer. The medal is for teaching, and you find that the evening is large enough to hold both pieces of news.
     - id: c
@@ -286,47 +286,47 @@
       outcome: >-
         It is taken for modesty by all but your husband. Sixty former pupils, who will never win anything, came to hear you and go home puzzled. Beside her prize yours looked worthless, so you handed it back.
 
-- id: red-light-messages
+- id: friday-game
   version: 1
-  title: You rolled forward while reading a message
-  tags: [habits, phone, driving]
+  title: Your one late night looks bad in the journal
+  tags: [habits, pleasure, guilt]
   situation: >-
-    You only look at your phone at red lights. Today, while you were reading, the car crept a yard onto the crossing, and a man with a pushchair slapped the bonnet. Nobody was hurt. You swore off it after a similar fright last year, and that lasted nine days. You know all your routes.
-  quoteId: letters-16-1
+    Every Friday you play a video game until one in the morning with two old friends who live abroad. You sleep in on Saturday, nobody is kept waiting, and it never spreads to other nights. Since you began taking your habits seriously, it has started to look childish. It is Friday, and they are logging on.
+  quoteId: on-tranquillity-of-mind-17
   tryToday: >-
-    For one journey or one task today, put your phone where you would have to stand up to reach it.
+    Pick one pleasure that you feel vaguely guilty about. Look for the actual harm, and if you find none, enjoy it without the apology.
   options:
     - id: a
       kind: emotion
       motive: pride
       xp: 0
       text: >-
-        Make a serious promise to yourself, and mean it this time.
+        Tell them you are giving it up, delete the game and go to bed at ten.
       outcome: >-
-        The fright keeps you honest for twelve days. Then it fades, as frights do, and the phone is still beside your hand. You meant it last time as well, and have again staked a stranger’s child on your sincerity.
+        You are up at six with nothing in particular to do. Without the game, the three of you speak twice that year. You could name no harm in it, except that it did not suit your picture of a serious person.
     - id: b
       kind: emotion
-      motive: craving
+      motive: fear
       xp: 0
       text: >-
-        Mount the phone on the dashboard, where you can see the road.
+        Play for one hour, and stop when the timer rings.
       outcome: >-
-        Now every message lights up in front of you, moving or stopped. It had the look of a safety measure. The one condition you set for any solution was that you should not have to miss anything.
+        You spend the hour watching the timer, and leave just as one of them starts on his real news. Limits are for things that overrun. This never had, but you had begun to suspect anything that you enjoyed.
     - id: c
       kind: reason
       motive: temperance
-      xp: 15
+      xp: 20
       text: >-
-        Lock the phone in the boot whenever you drive.
+        Stay up and play for as long as you usually do.
       outcome: >-
-        At every red light for a fortnight your hand goes out and pats the empty seat. It is unnerving to see how often. You have believed the evidence about yourself, and the crossing no longer depends on your mood.
+        You lose every round, and hear about a job, a baby and a bad knee. Saturday starts at ten. You examined the habit, as you would any other, and found that it keeps its bounds and holds two friendships together.
 
 - id: handshake-business
   version: 1
   title: Your best friend says you don’t need a contract
   tags: [friends, business, trust]
   situation: >-
-    You and Femi are starting a food van. You are putting in £15,000, and he is giving up his job to cook. Chatting last night, you noticed that he thinks of your money as a stake, while you think of it as a loan. He wants to buy the van on Friday. “We don’t need paperwork, us.”
+    You and Kwame are starting a food van. You are putting in £15,000, and he is giving up his job to cook. Chatting last night, you noticed that he thinks of your money as a stake, while you think of it as a loan. He wants to buy the van on Friday. “We don’t need paperwork, us.”
   quoteId: discourses-2-22
   tryToday: >-
     Find one understanding you have with someone that has never been said aloud. Say your version and ask for theirs.
@@ -424,7 +424,7 @@
       text: >-
         Slide the pad on, and propose a rota that starts today.
       outcome: >-
-        There is a pause, and Martin says his handwriting is terrible. He manages. You defend your design with both hands free and win about half of it. Nobody had plotted against you; they had just never met any resistance.
+        There is a pause, and Neil says his handwriting is terrible. He manages. You defend your design with both hands free and win about half of it. Nobody had plotted against you; they had just never met any resistance.
 
 - id: sudden-payout
   version: 1
@@ -571,7 +571,7 @@
   title: Your friend wants one night off from being ill
   tags: [friends, illness, company]
   situation: >-
-    Halfway through her chemotherapy, Jo asks you over for a terrible film and some gossip. “No cancer tonight, I’m sick of it.” She has a good nurse, a counsellor and a sister for the serious talk. When she opens the door she is much thinner than a month ago, and your throat closes.
+    Halfway through her chemotherapy, Nadia asks you over for a terrible film and some gossip. “No cancer tonight, I’m sick of it.” She has a good nurse, a counsellor and a sister for the serious talk. When she opens the door she is much thinner than a month ago, and your throat closes.
   quoteId: letters-78-4
   tryToday: >-
     When someone tells you what kind of help they want, give that kind, even if you had a better one ready.
@@ -702,7 +702,7 @@
       motive: anger
       xp: 0
       text: >-
-        Go home to bed, and leave the rest of the house to her.
+        Remark that she seems to be coping nicely, and leave the rest of the house to her.
       outcome: >-
         She finishes the house alone, and remembers that for years. You read her briskness as proof that she loved less, and punished her for it. The only other person who knows what you have lost is now hard to ring.
 
@@ -737,7 +737,7 @@
       motive: courage
       xp: 15
       text: >-
-        Send him down to make the coffee while you carry on.
+        Ask him gently to go and make the coffee while you carry on.
       outcome: >-
         It takes twelve minutes today, and one is in the wrong hole. The coffee is cold. There will be mornings with a taxi waiting when you hand him the job gladly, but this one had room for the work.
 

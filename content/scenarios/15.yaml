@@ -68,40 +68,40 @@
       outcome: >-
         You know exactly where it is, every night. One day your children will find it and face the choice that you passed on. Doing half of what she asked let you avoid anything final, and she had asked for something final.
 
-- id: padded-claim
+- id: roofers-extra
   version: 1
-  title: “Everyone adds a camera”
-  tags: [money, insurance, honesty]
+  title: The roofer’s bill is £700 over the quote
+  tags: [money, bill, bargaining]
   situation: >-
-    Burglars took your laptop and a little jewellery. After twelve years of premiums, you find that the excess and the small print will leave you £500 short. The terms were there when you signed. A friend says everyone adds a camera, and you do still have the receipt for one you sold.
-  quoteId: meditations-9-4
+    Your roofer quoted £4,000, with any extras to be agreed first. His bill is for £4,700. He found rotten battens and replaced them without ringing you. His photographs show that it needed doing, and another roofer tells you that the usual charge would be about £400. The work is excellent, and you could pay it all.
+  quoteId: meditations-6-26
   tryToday: >-
-    Fill in one form, timesheet or expense today to the exact figure, with no rounding in your favour.
+    In one disagreement today, say which part of the other person’s claim is right before you say which part is not.
   options:
     - id: a
       kind: emotion
       motive: anger
       xp: 0
       text: >-
-        Leave out the camera, but value the rest at the very top.
+        Pay the £4,000 you agreed, and show him the clause.
       outcome: >-
-        A chain you bought at a market becomes eighteen carat, and the claim is paid. You felt robbed twice and entitled to rob a little back. The burglars took some things, and you have now thrown in your word.
+        The clause is on your side, and you have £400 of sound timber that he paid for. You would have said yes if he had rung. Not being asked annoyed you enough to make a missed phone call worth the whole repair.
     - id: b
-      kind: emotion
-      motive: fear
-      xp: 0
-      text: >-
-        Drop the claim, in case it puts up your premium.
-      outcome: >-
-        You never do the sum, which would have favoured claiming by a long way. The forms mean listing what was taken and picturing it all again. Prudence was a respectable name for not wanting to think about that night.
-    - id: c
       kind: reason
       motive: justice
       xp: 20
       text: >-
-        Claim only what was taken, and bear the £500 yourself.
+        Pay the quote now, and haggle him down on the rest.
       outcome: >-
-        You are £500 down, and your friend thinks you a mug. When the assessor rings with questions, you answer without having to remember anything. The loss stays the size that the burglars made it.
+        It takes two awkward calls, and you settle at £450 with neither of you delighted. He was owed for work you needed, and had no right to name the price alone. The figure you reached has both facts in it.
+    - id: c
+      kind: emotion
+      motive: fear
+      xp: 0
+      text: >-
+        Pay the whole bill today, and thank him for a good roof.
+      outcome: >-
+        He is pleased, and goes on not ringing his customers. You tell the story sourly for a year. It would have been generous had you wished to give him £300, but you only wished to avoid the conversation.
 
 - id: friend-to-grandmother
   version: 1
@@ -328,7 +328,7 @@
       motive: justice
       xp: 20
       text: >-
-        Point him to the buzzers and shut the door on him.
+        Say sorry, point politely to the buzzers and shut the door.
       outcome: >-
         He stares at you through the glass, getting wet. Very likely he does have a mother here, and she will hear how rude you were. It costs him a minute. The risk you declined to take was somebody else’s.
     - id: b
@@ -598,8 +598,8 @@
   title: The DNA site has found you a half-sister
   tags: [family, secret, father]
   situation: >-
-    The ancestry kit was a birthday present. It reports a half-sister on your father’s side, two years older than you, in Leeds. She has not been in touch. Your parents have been married for forty years, and you know nothing else: not how, nor who knows. The whole family is coming to lunch on Sunday.
-  quoteId: on-anger-2-22
+    The ancestry kit was a birthday present. It reports a half-sister on your father’s side, two years older than you, in Derby. Your brother’s results are due soon. Your parents have been married for forty years, and you know nothing else: not how, nor who knows. The whole family is coming to lunch on Sunday.
+  quoteId: meditations-11-18-c
   tryToday: >-
     Take something you have half heard, and write down separately what you know and what you have filled in.
   options:
@@ -626,7 +626,7 @@
       text: >-
         Close the account and treat it as none of your business.
       outcome: >-
-        You watch him carve, and wonder, and do so at every lunch thereafter. She can still find your brother’s profile. You hoped that a thing could be unknown again if you were quick enough.
+        You watch him carve, and wonder, and do so at every lunch thereafter. Your brother’s results arrive regardless. You hoped that a thing could be unknown again if you were quick enough.
     - id: d
       kind: emotion
       motive: craving
@@ -671,47 +671,47 @@
       outcome: >-
         The hour takes until lunch, in the one spot with a signal. You come second anyway. You could not picture another name above yours, so you were absent from both places at once.
 
-- id: stolen-drawing
+- id: heron-newsletter
   version: 1
-  title: Your drawing is on sale in someone else’s shop
-  tags: [online, copyright, art]
+  title: Your drawing turns up in a hospice newsletter
+  tags: [online, credit, artwork]
   situation: >-
-    An account with half a million followers is selling prints of your heron drawing, with the signature cropped off. Your polite message was read ten days ago and ignored. You have the dated sketches, and the platform has a form for this that takes half an hour. Drawing pays about half of your rent.
-  quoteId: meditations-6-26
+    You earn half your rent from drawing. Searching online, you find your heron at the top of a village hospice’s newsletter, with your signature intact. A volunteer has plainly lifted it from your site. Nothing is being sold, it has ninety readers, and had they asked you would have said yes.
+  quoteId: on-benefits-2-1
   tryToday: >-
-    If you have a grievance with a dull official remedy, start on the remedy before you tell the story again.
+    When someone takes a small liberty today, ask what you would have said if they had asked. Let that set the size of your answer.
   options:
     - id: a
-      kind: emotion
-      motive: fear
-      xp: 0
-      text: >-
-        Take it as a compliment, and put your energy into new work.
-      outcome: >-
-        It sounds serene, yet you check their shop most days and have stopped posting anything good. Letting go is for what you cannot affect. Here there was a form, and you were afraid of annoying someone large.
-    - id: b
       kind: emotion
       motive: anger
       xp: 0
       text: >-
-        Post the two pictures side by side with the dates, and leave people to judge for themselves.
+        File the takedown form with your dated sketches, and send an invoice.
       outcome: >-
-        Your followers meet their followers, who are more numerous. You lose a week to it and the prints stay up. You wanted them shamed more than you wanted them stopped, and chose your tool accordingly.
+        Their whole site is down for a week, and a retired teacher pays you from her pension. You were within your rights. But you used the remedy for a thief on someone who had cost you nothing, because not being asked felt the same.
+    - id: b
+      kind: emotion
+      motive: fear
+      xp: 0
+      text: >-
+        Spend the afternoon putting a watermark across everything on your site.
+      outcome: >-
+        Your drawings now look like evidence, and enquiries fall off. One harmless borrowing had shown you a world full of people about to rob you, and you defended the work by spoiling it.
     - id: c
       kind: reason
-      motive: justice
+      motive: wisdom
       xp: 15
       text: >-
-        File the takedown form with your sketches attached, and send them an invoice.
+        Take it as a compliment, and drop them a line to ask first next time.
       outcome: >-
-        The listing vanishes after twelve days. The invoice is never paid, and nobody says sorry. You have defended your living by the means that exist, at a cost of one lunchtime, and are drawing again by two.
+        The volunteer is horrified, then thrilled, and sends you a jar of chutney. No work comes of it. A shop selling prints would have had a very different letter, and you looked to see which of the two this was.
 
 - id: torn-tent
   version: 1
   title: Your friend offers to pay for the tent
   tags: [friends, borrowing, money]
   situation: >-
-    Dev returns your tent with a burn hole the size of a plate. He tells you at once, has found that it cannot be mended, and offers the £260 for a new one. He earns much the same as you. You cannot replace it yourself before August, when you have promised your children a week’s camping.
+    Owen returns your tent with a burn hole the size of a plate. He tells you at once, has found that it cannot be mended, and offers the £260 for a new one. He earns much the same as you. You cannot replace it yourself before August, when you have promised your children a week’s camping.
   quoteId: meditations-1-8
   tryToday: >-
     The next time someone offers to put something right, let them, and say only thank you.
@@ -746,7 +746,7 @@
   title: The form asks how much you drink
   tags: [health, alcohol, honesty]
   situation: >-
-    The form before your gall bladder operation asks how much you drink in a week, and says the answer affects your anaesthetic and aftercare. You add it up truthfully for the first time and get fifty units. You have always told doctors fourteen. The nurse who will read it has a daughter in your son’s class.
+    The form before your shoulder operation asks how much you drink in a week, and says the answer affects your anaesthetic and aftercare. You add it up truthfully for the first time and get fifty units. You have always told doctors fourteen. The nurse who will read it has a daughter in your son’s class.
   quoteId: discourses-4-6
   tryToday: >-
     Count one thing you usually estimate, whether drinks, hours or pounds, and write down the real figure.
@@ -811,37 +811,37 @@
       outcome: >-
         He is disappointed, then agrees. You speak for two minutes and every word is so. A few people notice what is missing. You have stood beside your brother without giving false evidence against yourself.
 
-- id: kitchen-remark
+- id: his-own-father
   version: 1
-  title: Your mother waits until your wife leaves the room
-  tags: [love, loyalty, in-laws]
+  title: His father starts on him again over lunch
+  tags: [love, in-laws, loyalty]
   situation: >-
-    Your wife, Oksana, has cooked all day for your parents. While she is fetching the pudding, your mother imitates her accent and murmurs that you must miss proper food. She has done this before, and you have let it pass. She is smiling at you. Your eight-year-old is at the table, looking at you too.
-  quoteId: meditations-9-5
+    Your husband’s father likes to needle him about his job. In the car, your husband asked you not to step in today: he has something he means to say himself, in his own time, and being defended makes him feel twelve. There are only the three of you. Over the soup it begins, and he says nothing.
+  quoteId: enchiridion-24-b
   tryToday: >-
-    Speak of one absent person today exactly as you would if they were standing in the doorway.
+    Ask someone you love what backing them up would look like, from where they sit. It may be less than you want to do.
   options:
     - id: a
-      kind: reason
-      motive: courage
-      xp: 20
-      text: >-
-        Tell your mother, there and then, that she is not to speak of Oksana like that.
-      outcome: >-
-        She says it was only a joke, and the pudding is eaten in silence. She may sulk for weeks. The remark was an invitation to take a side, and your son has now seen which one you are on.
-    - id: b
-      kind: emotion
-      motive: fear
-      xp: 0
-      text: >-
-        Praise the meal warmly, and take it up with your mother in private next week.
-      outcome: >-
-        Your mother takes the praise for gallantry. Next week’s talk, if it happens, will be one that your son never hears. What he saw was his mother mocked and his father keeping things pleasant.
-    - id: c
       kind: emotion
       motive: anger
       xp: 0
       text: >-
-        Invite your mother to repeat it when Oksana comes back.
+        Tell his father, there and then, that he is not to speak to him like that.
       outcome: >-
-        Your mother squirms, which is satisfying. Oksana stands holding the dish and has it explained to her. You wanted the offender exposed, and used the person you were defending as the means.
+        It is a fine speech, and his father asks whether he always brings a bodyguard. What your husband had prepared goes home unsaid. You found the remarks unbearable, and relieved yourself of them at the cost of his one request.
+    - id: b
+      kind: reason
+      motive: temperance
+      xp: 25
+      text: >-
+        Stay out of it, and talk it over with him on the way home.
+      outcome: >-
+        You get through two courses with your nails in your napkin. Over the washing-up you hear him say about half of it, not very well. He had told you what help would be, and it was the harder kind.
+    - id: c
+      kind: emotion
+      motive: pride
+      xp: 0
+      text: >-
+        Tell them both how well his last project went.
+      outcome: >-
+        His father says that it is nice someone is impressed. Your husband knows a rescue when he hears one. You kept to the letter of what he asked, being privately sure that he could not manage without you.

@@ -21,7 +21,7 @@
       motive: temperance
       xp: 20
       text: >-
-        Say that you will miss it and that it was an accident, and get her to help with the coffee.
+        Say gently that you will miss it and that it was an accident, and ask her to help with the coffee.
       outcome: >-
         She believes you, because you admitted the first part. Later you put one blue piece on the windowsill and have a short cry. You chose to use a breakable thing every day, and had eleven years of good from that choice.
     - id: c
@@ -108,7 +108,7 @@
   title: It went exactly as you warned her
   tags: [friends, advice, crisis]
   situation: >-
-    You told Priya not to give up her flat and job for a man she had known eight weeks, and she called you jealous. Five months later she rings from a service station at ten at night, with two suitcases. She is safe, and has nowhere to go. “Go on,” she says. “Say it.”
+    You told Leila not to give up her flat and job for a man she had known eight weeks, and she called you jealous. Five months later she rings from a service station at ten at night, with two suitcases. She is safe, and has nowhere to go. “Go on,” she says. “Say it.”
   quoteId: discourses-2-12
   tryToday: >-
     When events prove you right today, even about the weather, let it go unmentioned.
@@ -239,7 +239,7 @@
       motive: courage
       xp: 25
       text: >-
-        Read him the weight loss, and insist on tests or another doctor this week.
+        Point to the weight loss, and ask firmly for tests or another doctor this week.
       outcome: >-
         He is a little stiff as he types the referral. It may yet prove to be stress, and you will not have been wrong to ask. The facts had changed since summer, and you were the one who had them.
 
@@ -251,7 +251,7 @@
     When you joined the dating site at 68, you took six years off, as everybody said one should. Five months on, Ruth is talking about the next ten years and whether to sell her bungalow. She nursed her first husband through his last illness. Your birthday is in three weeks, and she is planning something.
   quoteId: letters-79-18
   tryToday: >-
-    Correct one small false impression that you have allowed to stand because it flatters you.
+    Reread one description you have written of yourself, such as a profile or a CV. Change whatever you would hate to be asked about.
   options:
     - id: a
       kind: emotion
@@ -383,40 +383,40 @@
       outcome: >-
         She asks on Thursday how you liked it, and you have to invent. She had hoped to watch you eat it. Against all your own evidence, you treated one slice as the thing that might undo you.
 
-- id: going-home
+- id: first-term-abroad
   version: 1
-  title: Three years in, the new country has not taken
-  tags: [failure, emigrating, home]
+  title: Your old job is advertised, and you are homesick
+  tags: [failure, homesick, moving]
   situation: >-
-    You left for Australia with a big party and a speech. Three years on, you have given it a fair go: two cities, clubs, a decent job. You are well, and you still want to live where you came from. Your old employer has an opening. What stops you is picturing everyone’s faces in the pub.
-  quoteId: on-tranquillity-of-mind-14
+    You planned the move to Rotterdam for three years. Six weeks in, you have failed your first language test, made no friends and cried in a supermarket. You are sleeping and eating, and the job is good. Everyone who has done it warned you about the second month. Your old post is being advertised.
+  quoteId: discourses-4-8
   tryToday: >-
-    Think of one thing you are continuing mainly because you announced it. Ask what you would do if nobody had heard.
+    Before you judge something you began recently, find out how long it usually takes, and put the verdict in your diary for then.
   options:
     - id: a
+      kind: emotion
+      motive: grief
+      xp: 0
+      text: >-
+        Apply for your old post, and tell anyone who asks that you tried it and were homesick.
+      outcome: >-
+        It is a frank account, and by spring you are at your old desk, looking at pictures of Rotterdam. After a fair trial it might have been the right choice. You took the month you had been warned of for the whole story.
+    - id: b
       kind: emotion
       motive: pride
       xp: 0
       text: >-
-        Stay two more years for the passport, so you have something to show.
+        Sell the flat back home, so that there is no more to discuss.
       outcome: >-
-        You earn the right to live for ever in a place you want to leave. Your niece is five by the time she meets you. The two years bought a sentence to say in the pub, where it gets a nod.
-    - id: b
-      kind: emotion
-      motive: fear
-      xp: 0
-      text: >-
-        Go back, and let people think it is for your mother’s health.
-      outcome: >-
-        Your mother, who is perfectly fit, is puzzled by the casseroles. You are home, but must keep sighing about the beaches. You thought that changing your mind was too shameful to be given as a reason.
+        You are just as lonely, and now it is compulsory. Wavering seemed so shameful that you got rid of the means of doing it, though you knew no more than yesterday about whether you can be happy here.
     - id: c
       kind: reason
       motive: courage
       xp: 20
       text: >-
-        Apply for the opening, and tell anyone who asks that you tried it and were homesick.
+        Give it until the summer, and decide then.
       outcome: >-
-        One man quotes your speech back at you, and the subject lasts most of an evening. Then somebody’s van is stolen and the talk moves on. You went to find out where you wanted to live, and you found out.
+        The post goes to someone else, and February is grim. You resit the test and join a rowing club, where one person remembers your name. You may still go home, and if so it will be from a place you have actually tried.
 
 - id: exact-words
   version: 1
@@ -478,7 +478,7 @@
       text: >-
         Sign the list as it is, and agree a morning for the movers to come.
       outcome: >-
-        There is a dark oblong on the carpet, and the house is horribly quiet. She does not especially thank you. Keeping it would not have brought back the playing, and you have finished the marriage without doing anything mean.
+        It takes three men twenty minutes, and then the house is horribly quiet. She does not especially thank you. Keeping it would not have brought back the playing, and you have finished the marriage without doing anything mean.
     - id: c
       kind: emotion
       motive: anger
@@ -564,7 +564,7 @@
   tags: [friends, children, boundaries]
   situation: >-
     You and Hannah have met every Friday since antenatal class. Her five-year-old has now hurt yours on four visits running, last time with a spade. You have raised it twice and tried staying in the room; she says boys will be boys. This morning your son asked if he has to go.
-  quoteId: meditations-6-20
+  quoteId: meditations-11-9
   tryToday: >-
     Where you have been making an excuse to someone you care about, try giving them the real reason in one kind sentence.
   options:
