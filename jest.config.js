@@ -18,7 +18,11 @@ module.exports = {
     testEnvironment: './dev/Testing/Environment.js',
     resolver: 'react-native-worklets/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
-    transform: { '\\.mjs$': 'babel-jest', ...preset.transform },
+    transform: {
+        '\\.mjs$': 'babel-jest',
+        '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
+        ...preset.transform
+    },
     transformIgnorePatterns: [`node_modules/(?!${SHIPS_SOURCE.join('|')})`],
     testTimeout: 300000
 };
