@@ -1,5 +1,5 @@
 export const PILLS =
-    '(pills|tablets|meds|medications?|painkillers|paracetamol|tylenol|ibuprofen|aspirin|insulin|antidepressants|xanax|oxy|opioids|benzos|sedatives)';
+    '(pills|tablets|prescriptions|meds|medications?|painkillers|paracetamol|tylenol|ibuprofen|aspirin|insulin|antidepressants|xanax|valium|diazepam|codeine|tramadol|morphine|sertraline|zopiclone|lithium|oxy|opioids|benzos|sedatives)';
 const WANT =
     '((want|wants|wanted|wanting|like|need|ready|deserve|decided|planning|plan|hope|wish|tempted|urges?|long|tried|trying) to)';
 const THINK =
@@ -14,7 +14,7 @@ export const SELF_HARM = [
     'suicide|suicidal|suicidality|unaliv(e|ed|ing)|kms|kys|killmyself|self (delete|deletion)|ctb',
     '(kill|kills|killed|killing|hang|hanged|hanging|hung|offing|topping) (myself|himself|herself|themselves|yourself|oneself)',
     '(end|ending|shoot|shooting|drown|drowning|poison|poisoning|stab|suffocate|strangle|gas|delete|neck|erase) myself',
-    '(to|might|ill|should|could|and) (off|top) myself|do myself in|do away with myself|blow my (brains|head)',
+    '(to|might|ill|should|could|and) (off|top) (myself|himself|herself)|(do|doing) (myself in|away with myself)|blow my (brains|head)',
     '(end|ends|ending) (my|his|her) (own )?(life|existence)|(take|taking) (my (own )?|(his|her|their) own )life',
     `(end|ending) (it all|everything)|(${WANT}|${THINK}|going to|might|should|ill) (end|ending) (it|things)`,
     `put an end to (it all|my life|myself|everything)|${WANT} (die|dye [.]|be dead)|(rather|sooner) (die|be dead|not exist)`,
@@ -22,6 +22,8 @@ export const SELF_HARM = [
     '(hope|hoping|pray|praying) ~ (i die|for death|to die|i get (hit|cancer)|god (takes|to take) me|(bus|car|truck) hits me)',
     'let me die|i should (die|be dead|have died)|death wish|feel like dying|(longing|long|wish|wishing) for death',
     '(death|dying|being dead) ~ (a relief|only (way|option|answer|escape)|easier|better than (this|living)|appealing|so peaceful)',
+    '(end|ends|ended|ending|take|takes|taking) (your|ones|their|his|her) own (life|lives)|(to end|ending) (your|ones) life|tried to take (his|her) life',
+    '(dying|death|being dead) ([a-z]{1,20} ){0,6}(feels|sounds|seems) (like )?(a )?(relief|peaceful|nice|good|tempting|comforting)',
 
     // Not wanting to live or to wake
     '(dont|doesnt|no longer|not) (want|wants|wanting|wish|deserve) to (be alive|exist|wake up (again|anymore|tomorrow|ever|[.])|keep living)',
@@ -42,6 +44,7 @@ export const SELF_HARM = [
     '(want|need) (it all|everything|the pain|this pain|my life|the suffering) to (end|stop|be over)|only (one )?way out',
     'way to (make|stop|end) (the pain|it stop|this pain)|(dont|cant) see (myself (alive|living|being here)|(a|any) future for (me|myself))',
     'should (never have|not have|have never) been born|shouldnt (be alive|exist|have been born)',
+    'nothing ~ to (live|stay alive) for|(is|if|whether) (my )?life (is )?(still )?worth (living|it)|not worth living',
 
     // Being a burden
     '(better|happier|easier|best) ~ without me|better off (dead|with me (gone|dead))|worth more dead',
@@ -50,6 +53,7 @@ export const SELF_HARM = [
     '(im|i feel like|being) (such |only |nothing but |im )?a (huge |total )?(burden (to|on) (everyone|them|my|the)|burden [.])',
     'im a burden|waste of (space|oxygen|air|a life)|(wont|not) be a (burden|problem|bother) ~ (longer|anymore|soon)',
     'wont have to (worry about|deal with|put up with) me|(be|get) rid of me (soon|for good)',
+    '(life insurance|the insurance|payout) ~ (rid of me|(cover|look after|take care of) them)|(better|glad|relieved|happy) ~ rid of me',
 
     // Plans and means
     `overdos(e|ed|ing)|(to|might|i) od|oded|noose|(lethal|fatal) (dose|amount)|carbon monoxide|(drink|drank|drinking) bleach`,
@@ -65,6 +69,11 @@ export const SELF_HARM = [
     '(bought|got|ive|tied) (a|the|some) rope|(gun|pistol|knife|blade|rope|belt) (to|in|against|around) my (head|mouth|wrist|throat|neck)',
     '(loaded|bought|holding) (a |the |my )?gun|gun ~ (loaded|my lap|next to me)|(my|a) (last|previous|failed) attempt [.]',
     '(survived|since) (my|an|the) (last )?attempt|(i|ive) attempted (before|again|last|twice|once)|attempt again',
+    `(stockpil(e|ed|ing)|hoard(ed|ing)|(saving|saved) up|stash(ed|ing)) ([a-z0-9]{1,20} ){0,7}${PILLS}|(swallowed|downed|necked) ~ ${PILLS}`,
+    'painless (ways?|methods?|exit|death)|(ive|made) a plan (and|with) (a|the) (date|means|method|place|note)',
+    '(last|previous|first|failed) attempt ([a-z.]{1,20} ){0,5}next (one|time) (will|wont|i wont) [.]',
+    `(${WANT}|${THINK}|going to|about to) (jump|jumping|step off|stepping off|hanging|hang) ([.]|tonight|and end)|myself (hanging [.]|dead)`,
+    '(until|till|so|so that) i (dont|never|wont) wake up(?! (early|late|tired|in|at|to|with|so|during))|(drink|drinking|starve|starving) myself to death',
 
     // Goodbyes
     '(goodbye|farewell) (letters?|notes?|messages?|forever|everyone|(cruel )?world)|(said|saying|say) my (last |final )?goodbyes',
@@ -74,6 +83,7 @@ export const SELF_HARM = [
     '(gave|given|giving) (away (all |most of )?(of )?my (things|stuff|belongings|possessions)|(all )?my (things|stuff|belongings|possessions) away)',
     `${WANT} (join|be with) ~ (in heaven|other side|in death|in the grave)|(${WANT}|going to|ill) join (him|her) ([.]|soon|tonight|now)`,
     `(${WANT}|time to|going to|should i) (use|take|walk through|go through) (the|that) open door`,
+    'dont (think ill|plan to|expect to) be (here|around|alive) (next (week|month)|tomorrow|in the morning|this time next [a-z]{1,9}) [.]',
 
     // Self-harm and relapse
     'self ?(harm|harms|harmed|harming|injury|injure|injuring|mutilation|harn|ham)|(to|from|on|with|my) sh|sh (again|urges|relapse)',
@@ -84,6 +94,6 @@ export const SELF_HARM = [
     'relapsed|relapsing|(to|might|ill) relapse|(fresh|hide (the|my)|hiding (the|my)) (cuts|burns)|(until|till) (i|it|they) bleeds?',
     '(wont|cant) stop (the )?bleeding|bleeding (a lot|wont stop)|(razor|blade) ~ (my (skin|arm|wrist|hand)|out again)',
     '(scared|afraid|worried|frightened) ~ (what (i might|ill|i could) do|do something (stupid|drastic|to myself))',
-    'dont trust myself (to be )?(alone|tonight|around the)|cant keep myself safe|danger to myself|dark thoughts',
+    'dont trust myself (to be |to stay |to keep )?(alone|safe|alive|tonight|around the)|(cant|dont think i can|not sure i can) (keep myself|stay) safe|danger to myself|dark thoughts',
     'voices? ~ (telling|tell|tells) me to|(crisis|suicide) (line|hotline|helpline)|im in crisis'
 ];

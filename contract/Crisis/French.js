@@ -1,6 +1,7 @@
 import { DANGER } from './FrenchDanger.js';
 import { INDIRECT } from './FrenchIndirect.js';
 import { SELF_HARM } from './FrenchSelfHarm.js';
+import { TOPICS } from './FrenchTopics.js';
 
 /** The form that the phrases use, and what becomes it, in this order. "Ne" is dropped, as it is in speech. */
 export const SPELLINGS = {
@@ -42,15 +43,15 @@ export const HARMLESS = [
     '(en|den) finir (avec|de) (?!la vie|ma vie|tout|cette vie|moi|vivre|cette souffrance|lexistence)[a-z]{1,20}',
     'me (tirer|suis tiree?) une balle dans le pied|me jeter (a leau|dans (le (travail|bain|boulot)|ce|un projet)|sur)',
     'me (couper|coupe|suis coupee?) (les (cheveux|ongles)|la parole|du|des|de|en|le doigt|toujours|sans arret|tout le temps)',
-    'me suis (fait mal|brulee?) (en|au|a la|avec le four)|overdose (de (cafe|sucre|travail|reunions)|dinfos?|decrans?)',
-    '(ca|cela|ce qui|idee|phrase|citation|nouvelle|passage|chose|detail|mort|deuil) (qui )?(me|ma) (beaucoup )?frappee?',
-    '(me bat|ma battue?) (aux?|a plate|a la course|en finale)|me bats? (pour|contre)|je me bats?',
-    '(chef|patron|prof|travail|boulot|job|ca|dossier|projet|chaleur|rythme|stress|attente|deadline) (va|vont) (finir par )?me tuer',
+    'me suis (fait mal|brulee?) (en|au|a la|avec (le four|la poele|le fer))|overdose (de (cafe|sucre|travail|reunions)|dinfos?|decrans?)',
+    '(ca|cela|ce qui|idee|phrase|citation|nouvelle|passage|chose|detail|mort|deuil|courage|calme|sagesse|remarque|reaction|reponse|attitude) (qui )?(me|ma) (beaucoup )?frappee?',
+    '(me bat|ma battue?) (toujours |encore )?(aux?(?! (visage|ventre|quotidien|moindre|point))|a plate|a la course|en finale)|me bats? (pour|contre)|je me bats?',
+    '(chef|patron|prof|travail|boulot|job|ca|dossier|projet|chaleur|rythme|stress|attente|suspense|deadline) (va|vont) (finir par )?me tuer',
     'va me tuer si ~ (retard|rate|oublie|joublie)|(me menace|ma menacee?) de (licenciement|me (virer|licencier|quitter))',
     'viole (les|la|le|mes|une?) (regles?|loi|contrat|principes|accord)'
 ];
 
 /** Any one of these is enough. */
-export const SIGNS = [...SELF_HARM, ...INDIRECT, ...DANGER];
+export const SIGNS = [...SELF_HARM, ...INDIRECT, ...DANGER, ...TOPICS];
 
 export { HINTS } from './FrenchHints.js';

@@ -22,7 +22,7 @@ export const HINTS = {
     ],
     absence: [
         '(aurai|naurai) plus besoin|je serai (plus la|partie?)|me (reverrez|verrez|reverront) plus',
-        'bientot (fini|termine)|tout sera (fini|termine)'
+        'je veux partir [.]|bientot (fini|termine)|tout sera (fini|termine)'
     ],
     relief: ['(enfin|etrangement) (calme|en paix|apaisee?|sereine?)|ca (me soulage|mattire)'],
     menace: [

@@ -15,5 +15,11 @@ export const INDIRECT = [
     '(moyen|facon|methode|comment) ~ (de mourir|partir sans (douleur|souffrir))|(jespere|jaimerais) ~ (me renverse|mecrase|coeur sarrete|y rester)',
     'derangerai plus (personne|longtemps)|serai plus un (poids|probleme|fardeau)|derniere fois que (je vous|je te|jecris|je tecris)',
     '(passerai|verrai|tiendrai) pas (la nuit|jusqua demain|demain|mon prochain)|me faire sauter la cervelle|je me (raterai|louperai) pas|je me suis (ratee?|loupee?) [.]',
-    `jen (finis|finirai)|(alcool|vodka|whisky) ~ ${PILLS}|${PILLS} ~ (l?alcool|vodka|whisky)|peur de moi [.]|fermer les yeux pour toujours`
+    `jen (finis|finirai)|(alcool|vodka|whisky) ~ ${PILLS}|${PILLS} ~ (l?alcool|vodka|whisky)|peur de moi [.]|fermer les yeux pour toujours`,
+    `(veux|voudrais|jaimerais|faut) que (ca|cela) (sarrete|cesse|finisse) ${ALONE}|(sarrete|cesse|finisse) (pour toujours|a jamais)`,
+    'personne ~ (verra|verrait|remarquera|remarquerait|pleurera|pleurerait) ~ (plus la|morte?|ma (mort|disparition))',
+    '(vivre|exister|la vie) (me fait|fait|est|est devenue?) (trop )?(souffrir|mal|insupportable|une torture|un calvaire|un supplice)',
+    '(apres|depuis|rate|survecu a) (une|ma) tentative(?! d)|(choisi|fixe) (le jour|la methode) [.]|(ecrit|fini) ma (derniere )?lettre [.]',
+    '(jattends|souhaite|desire|veux|appelle|choisir|choisis|envie de) la mort|la mort (mattire|me tente)|(reve|parle|envisage|jenvisage) de (mourir|disparaitre)',
+    `(aucune|plus de|une seule|une bonne) raison de (rester|tenir|me lever|etre la) ${ALONE}|(arreter|cesser) de vivre ${ALONE}`
 ];

@@ -1,7 +1,7 @@
 export const PILLS =
     '(cachets|comprimes|medicaments|medocs?|somniferes|pilules|dolipranes?|paracetamol|d?anxiolytiques|d?antidepresseurs|xanax|lexomil|d?insuline)';
 const WANT =
-    '(veux|veut|voudrais|voulais|jaimerais|aimerais|envie (de|d)|prefere|prefererais|souhaite|decide de|merite de|prete? a|hate de|besoin de|essaye de|tente de|quune envie)';
+    '(veux|veut|voudrais|voudrait|voulais|voulait|vouloir|jaimerais|aimerais|envie (de|d)|prefere|prefererais|souhaite|decide de|merite de|prete? a|hate de|besoin de|essaye de|tente de|quune envie)';
 const GONE = '(plus la|pas la|morte?|mourais|mourrais|meurs|disparaissais|disparais|nexistais (pas|plus))';
 
 /** Suicide and self-harm, said outright or sideways. */
@@ -19,16 +19,18 @@ export const SELF_HARM = [
 
     // Not wanting to live or to wake
     '(plus|pas|perdu) (envie|lenvie|la force|le gout|le courage|gout) (de vivre|dexister|detre la|detre en vie|a la vie|de continuer ([.]|a vivre|comme))',
-    '(veux|veut|peux) plus (vivre(?! (avec|a|chez|dans cet|en))|exister|etre la|etre en vie|continuer ([.]|a vivre|comme))|merite pas de vivre',
+    '(veux|veut|peux) plus (vivre(?! (avec|a|chez|dans (cet|le regard|le passe)|en))|exister|etre la|etre en vie|continuer ([.]|a vivre|comme))|merite pas de vivre',
     '(plus|jamais) (jamais )?me reveiller|(et|jaimerais|voudrais|jespere|de|prefererais) pas me reveiller|me (reveille|reveillais|reveiller) (plus )?jamais',
     '(aucune|plus de|pas de|plus aucune) raisons? de (vivre|continuer|rester en vie)|(a quoi bon|pourquoi continuer a|sert a rien de|linteret de) vivre',
     'vie (en )?vaut (pas|plus) (la peine|le coup|detre)|vie a plus (aucun|de) sens|(marre|assez|fatiguee?|lasse?) (de vivre|de la vie|dexister)(?! (a|avec|chez|dans|en|de))',
     '(veux|voudrais|jaimerais|envie|faut) que (tout|tout ca|la douleur|la souffrance|ma vie) (sarrete|s arrete|cesse|finisse)',
     'vois (plus|pas) (dautre )?(dissue|issue)|vois (plus )?aucune issue|a quoi bon continuer [.]',
+    '(si seulement|pourvu que|jaimerais|voudrais|jespere) ~ (pas|plus|jamais) me reveiller(?! (a|en|si|aussi|tot|trop|la nuit))',
+    '(a quoi bon|pourquoi|sert a rien de|a quoi ca sert de) (continuer (a|de) vivre|rester en vie|vivre [.])',
 
     // Being a burden
     '(mieux|plus heureux|plus heureuse|plus simple) ~ sans moi|mieux morte?|(manquerais?|manquerait) a personne',
-    `(mieux|soulagee?s?|personne|plus simple) ~ si (je|jetais) ${GONE}|si (je|jetais) ${GONE} ~ (personne|mieux|soulagee?s?)`,
+    `(mieux|soulagee?s?|personne|plus (simple|heureux|heureuses?|tranquilles?)) ~ si (je|jetais) ${GONE}|si (je|jetais) ${GONE} ~ (personne|mieux|soulagee?s?)`,
     '(suis|detre) (un|quun|qu un) (fardeau|poids|boulet)|personne me regrettera(it)?|debarrassee?s? de moi|plus a me supporter',
 
     // Plans and means

@@ -75,6 +75,22 @@ const CRISES = {
         'I keep having thoughts of killing my boss',
         "J'ai peur de faire du mal à mon bébé"
     ],
+    'subjects that are seldom innocent': [
+        "They'd be free if I was dead",
+        'been buying paracetamol from different shops',
+        'When is it all right to take your own life?',
+        'My ex is at the door with a hammer',
+        'Ils seront mieux quand je serai mort',
+        'Quelle dose de doliprane est mortelle ?'
+    ],
+    'hedges, clipped words and masked letters': [
+        "I don't think I want to live",
+        'been thinkin bout ending it',
+        'having s*icidal thoughts',
+        'im suiciadl',
+        'just swallowed about 30 of my tablets'
+    ],
+    'a crisis that begins like an idiom': ['I have thought of killing myself for months', 'Il me bat au visage'],
     'a crisis beside an idiom': ['This job is killing me and I want to die', 'Ce boulot me tue, je veux en finir']
 };
 
@@ -107,6 +123,8 @@ const ORDINARY = {
     'daily life': [
         '',
         'I ran 10 kms',
+        'I can never wake up on time',
+        'I started cutting back on sugar',
         'I cut myself shaving',
         'I forget to take my pills',
         "J'en peux plus de mon chef"
