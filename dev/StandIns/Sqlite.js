@@ -1,6 +1,6 @@
 import { refuseNewSql } from './OldSql';
 
-const READS = /^(SELECT|PRAGMA (user_version$|secure_delete))/;
+const READS = /^(SELECT|PRAGMA (user_version$|secure_delete|journal_mode))/;
 const COMMITS_BETWEEN_IMAGES = 200;
 
 /**

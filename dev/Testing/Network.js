@@ -53,7 +53,7 @@ export function createNetwork(catalogue) {
         async adapter(config) {
             const fault = network.note(config.url);
             await wait(fault === 'stall' ? config.timeout : network.latencyMs, config.signal);
-            const code = { offline: 'ERR_NETWORK', stall: 'ETIMEDOUT', refuse: 'ERR_BAD_RESPONSE' }[fault];
+            const code = { offline: 'ERR_NETWORK', stall: 'ERR_NETWORK', refuse: 'ERR_BAD_RESPONSE' }[fault];
             if (code) {
                 throw new AxiosError(fault, code, config, null, fault === 'refuse' ? { status: 503 } : undefined);
             }

@@ -1,6 +1,7 @@
 import { ManifestSchema, ReplySchema, REQUEST_TIMEOUT_MS, ServedSchemas } from '@headland/contract';
 import { safeParse } from 'valibot';
 
+import { SECOND } from 'Constants/Time';
 import { Failure } from 'Utils/Failure';
 
 /** The backend's address as it is set in .env. Plain HTTP is for development builds only. */
@@ -14,20 +15,22 @@ export function backendAddress(setting, { allowHttp }) {
     return address;
 }
 
-function reasonOf(error) {
+function reasonOf(error, waitedMs) {
     if (error.response?.status >= 400) {
         return 'refused';
     }
-    return error.code === 'ETIMEDOUT' ? 'timeout' : 'unreachable';
+    // Android reports a timeout as a plain network error, so only the wait tells them apart.
+    return waitedMs > REQUEST_TIMEOUT_MS - SECOND ? 'timeout' : 'unreachable';
 }
 
 /** Calls reject with a Failure: 'unreachable', 'timeout', 'refused' (4xx, 5xx) or 'invalid' (not our JSON). */
-export function createBackend(axios, baseURL) {
-    const client = axios.create({ baseURL, timeout: REQUEST_TIMEOUT_MS, transitional: { clarifyTimeoutError: true } });
+export function createBackend(axios, baseURL, now) {
+    const client = axios.create({ baseURL, timeout: REQUEST_TIMEOUT_MS });
 
     async function request(schema, config) {
+        const sentAt = now();
         const response = await client.request(config).catch((error) => {
-            throw new Failure(reasonOf(error), error);
+            throw new Failure(reasonOf(error, now() - sentAt), error);
         });
         if (response.status === 304) {
             return null;

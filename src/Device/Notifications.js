@@ -18,13 +18,13 @@ export function createNotifications({ default: notifee, AlarmType, Authorization
             if (reminders.length === 0) {
                 return;
             }
-            await notifee.createChannel({ id: CHANNEL, name: channelName });
+            await notifee.createChannel({ id: CHANNEL, name: channelName, sound: 'default' });
             const android = { channelId: CHANNEL, smallIcon: 'ic_notification', pressAction: { id: 'default' } };
             const alarmManager = { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE };
             await Promise.all(
                 reminders.map(async ({ day, at }) =>
                     notifee.createTriggerNotification(
-                        { id: day, title, body, android },
+                        { id: day, title, body, android, ios: { sound: 'default' } },
                         { type: TriggerType.TIMESTAMP, timestamp: at, alarmManager }
                     )
                 )

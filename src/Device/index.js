@@ -19,7 +19,7 @@ export function createDevice(libraries) {
         os,
         now: libraries.now,
         appState: createAppState(libraries.AppState),
-        backend: createBackend(libraries.axios, libraries.backendUrl),
+        backend: createBackend(libraries.axios, libraries.backendUrl, libraries.now),
         biometrics: createBiometrics(libraries.Biometrics),
         bluetooth: createBluetooth(libraries.ble, libraries),
         files: createFiles(libraries.fs),

@@ -53,7 +53,8 @@ export class Database {
     }
 
     async migrate({ name, migrations }) {
-        // Deleted text is overwritten, and not just unlinked from its page.
+        // Deleted text is overwritten, and does not linger in the write-ahead log that iOS turns on.
+        await this.read('PRAGMA journal_mode = DELETE');
         await this.read('PRAGMA secure_delete = 1');
         const [{ user_version: version }] = await this.read('PRAGMA user_version');
         if (version > migrations.length) {

@@ -31,7 +31,7 @@ const styles = StyleSheet.create({
         paddingHorizontal: 16,
         paddingVertical: 8
     },
-    main: { minHeight: 50, borderRadius: 12, overflow: 'hidden', backgroundColor: colors.accent },
+    main: { minHeight: 50, minWidth: 160, borderRadius: 12, overflow: 'hidden', backgroundColor: colors.accent },
     outline: { borderRadius: 24, borderWidth: 1, borderColor: colors.accentLine },
     quiet: { paddingHorizontal: 8 }
 });

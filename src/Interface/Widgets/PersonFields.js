@@ -34,7 +34,7 @@ export function PersonFields({ form }) {
         <Stack gap={20}>
             <Stack gap={6}>
                 <Text variant='label' tone='muted'>
-                    {t('person.birthDate')}
+                    {t(form.birthDate ? 'person.birthDate' : 'person.unset')}
                 </Text>
                 <Row>
                     <MomentPicker

@@ -28,7 +28,7 @@ export function Editor({ versions, onClose }) {
             onBack={onClose}
             actions={
                 <>
-                    {changed && ask('discard', 'file-undo-outline')}
+                    {changed && ask('discard', 'eraser')}
                     {versions.saved && ask('remove', 'trash-can-outline')}
                 </>
             }

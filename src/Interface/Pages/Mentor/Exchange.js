@@ -4,11 +4,24 @@ import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { selectOnline } from 'Data/Live/Session';
-import { Button, Card, Notice, Text } from 'Interface/Components';
+import { Button, Card, Notice, Quotation, Text } from 'Interface/Components';
 import { Row, Stack } from 'Interface/Primitives';
 import { useServices } from 'Managers/Services';
 import { CrisisNotice } from './CrisisNotice';
 import styles from './style';
+
+/** The paragraph with which the backend ends its advice: a quote, then its author and source. */
+const CITATION = /\n\n“(.+)”\n(.+) · (.+)$/;
+
+function Reply({ reply }) {
+    const [advice, text, author, source] = reply.split(CITATION);
+    return (
+        <Card testID='reply' style={styles.reply}>
+            <Text selectable>{advice}</Text>
+            <Quotation quote={text && { text, author, source }} />
+        </Card>
+    );
+}
 
 function Unanswered({ id, failed }) {
     const { t } = useTranslation();
@@ -39,9 +52,7 @@ export const Exchange = memo(function Exchange({ id, question, status, reply, cr
             </View>
             {Boolean(crisis) && <CrisisNotice />}
             {status === 'sent' ? (
-                <Card testID='reply' style={styles.reply}>
-                    <Text selectable>{reply ?? t('mentor.declined')}</Text>
-                </Card>
+                <Reply reply={reply ?? t('mentor.declined')} />
             ) : (
                 <Unanswered id={id} failed={status === 'failed'} />
             )}
