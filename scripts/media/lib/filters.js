@@ -28,6 +28,9 @@ const DESIGNS = {
     highshelf: (cos, alpha, a) => shelf(-1, cos, alpha, a)
 };
 
+/** Every `type` that a filter can have. */
+export const FILTER_TYPES = Object.keys(DESIGNS);
+
 /** A filter that takes one sample at a time and can be retuned while it runs. */
 export class Biquad {
     /** @param {Filter} settings */

@@ -1,3 +1,4 @@
+import assert from 'node:assert/strict';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -21,3 +22,7 @@ export function noise(length, level = 0.1) {
     const random = createRandom('noise');
     return silence(length).map((samples) => samples.map(() => random.normal(0, level)));
 }
+
+/** Asserts that a number is within `tolerance` of the expected one. */
+export const assertNear = (actual, expected, tolerance) =>
+    assert.ok(Math.abs(actual - expected) <= tolerance, `${actual} is not within ${tolerance} of ${expected}`);
