@@ -13,6 +13,18 @@ const ENCODERS = {
 };
 const ENCODINGS = Object.keys(ENCODERS);
 
+/** What the phones and browsers send, answered without parsing. */
+const USUAL_ENCODINGS = new Map([
+    ['gzip', 'gzip'],
+    ['gzip, deflate, br', 'br'],
+    ['gzip, deflate, br, zstd', 'br']
+]);
+
+const encodingFor = (request) =>
+    USUAL_ENCODINGS.get(request.headers['accept-encoding']) ??
+    new Negotiator(request).encoding(ENCODINGS, { preferred: ENCODINGS }) ??
+    'identity';
+
 export const hashOf = (text) => createHash('sha256').update(text).digest('hex').slice(0, 16);
 
 /** A route handler for JSON that never changes while the server runs: compressed on first use, with an ETag. */
@@ -27,7 +39,7 @@ export function serveDocument(json, { cacheControl, version = hashOf(json) }) {
             reply.code(304).send();
             return;
         }
-        const encoding = new Negotiator(request).encoding(ENCODINGS, { preferred: ENCODINGS }) ?? 'identity';
+        const encoding = encodingFor(request);
         if (encoding !== 'identity') {
             reply.header('content-encoding', encoding);
         }

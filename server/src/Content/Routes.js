@@ -12,6 +12,8 @@ function inFetchOrder(files) {
 
 /** The manifest, one pack for each content file, and one list for each kind. */
 export async function contentRoutes(server, { content }) {
+    // These routes log nothing, so they need no logger for each request.
+    server.setChildLoggerFactory((logger) => logger);
     const documents = [];
     const packs = inFetchOrder(content.files).map(({ kind, name, items }) => {
         const json = JSON.stringify(items);
