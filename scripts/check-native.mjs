@@ -1,31 +1,16 @@
 // Checks the phone builds as far as that can be done with no SDK. It compiles no Kotlin, Java, Swift or Objective-C.
 import { spawnSync } from 'node:child_process';
-import { mkdirSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import { mkdirSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
+
+import { bundleRelease, compileBytecode, ensure, reactNative, read, run } from './native-tools.mjs';
 
 process.chdir(fileURLToPath(new URL('..', import.meta.url)));
 
 const PHONES = ['android', 'ios'];
 const OUT = path.resolve('node_modules/.cache/check-native');
-const HERMESC = `node_modules/hermes-compiler/hermesc/${process.platform === 'darwin' ? 'osx' : 'linux64'}-bin/hermesc`;
 const NOT_SHIPPED = /^(dev|e2e|server|scripts|content)\/|^(src\/.*)?__tests__\//;
-
-const read = (file) => readFileSync(file, 'utf8');
-
-function ensure(condition, fault) {
-    if (!condition) {
-        throw new Error(fault);
-    }
-}
-
-function run(command, ...args) {
-    const { status, stdout, stderr, error } = spawnSync(command, args, { encoding: 'utf8', maxBuffer: Infinity });
-    ensure(status === 0, error?.message ?? stdout + stderr);
-    return stdout;
-}
-
-const reactNative = (...args) => run(process.execPath, 'node_modules/react-native/cli.js', ...args);
 
 function autolinking() {
     const { project, dependencies } = JSON.parse(reactNative('config'));
@@ -79,18 +64,12 @@ function iosReleaseAddress() {
 }
 
 function bundle(phone) {
-    const [script, map, bytecode] = ['js', 'map', 'hbc'].map((ending) => `${OUT}/${phone}.${ending}`);
-    // A release build leaves minifying to Hermes.
-    const release = ['--entry-file', 'index.js', '--dev', 'false', '--minify', 'false', '--max-workers', '2'];
-    reactNative('bundle', '--platform', phone, ...release, '--bundle-output', script, '--sourcemap-output', map);
-
-    const modules = JSON.parse(read(map)).sources.map((file) => path.relative('.', file));
+    const modules = bundleRelease(phone, 'index.js', `${OUT}/${phone}`);
     ensure(modules.includes('index.js'), 'The source map does not list the files of this project.');
     const strays = modules.filter((file) => NOT_SHIPPED.test(file));
     ensure(strays.length === 0, `These must not ship: ${strays.join(', ')}.`);
 
-    run(HERMESC, '-O', '-w', '-emit-binary', '-out', bytecode, script);
-    const megabytes = (statSync(bytecode).size / 1e6).toFixed(2);
+    const megabytes = (compileBytecode(`${OUT}/${phone}`) / 1e6).toFixed(2);
     return `${modules.length} modules, none from dev/, ${megabytes} MB of Hermes bytecode`;
 }
 
