@@ -9,7 +9,7 @@ import { Streak } from './Streak';
 
 export function Gym({ navigation }) {
     const { t } = useTranslation();
-    const { today, daily, answer, name, greeting, dueCount, tally } = useGym();
+    const { today, daily, done, openDaily, name, greeting, dueCount, tally } = useGym(navigation);
     return (
         <Page
             eyebrow={
@@ -32,11 +32,7 @@ export function Gym({ navigation }) {
                 </RankCard>
                 {daily ? (
                     <>
-                        <DailyCard
-                            scenario={daily}
-                            done={Boolean(answer)}
-                            onOpen={() => navigation.navigate('Scenario', { id: daily.id, answer })}
-                        />
+                        <DailyCard scenario={daily} done={done} onOpen={openDaily} />
                         <Row>
                             <Tile
                                 icon='history'
