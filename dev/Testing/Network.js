@@ -43,7 +43,8 @@ export function createNetwork(catalogue) {
             '/herald': () => [{ ...catalogue.story, title: `Story of ${params.date}`, date: params.date }],
             '/mentor': () => ({
                 reply: `Advice ${network.questions.push(JSON.parse(data).text)}`,
-                flagged: network.flagged
+                flagged: network.flagged,
+                crisis: network.crisis
             })
         };
         return pack ? catalogue.packs[pack.kind][pack.name] : routes[url]();

@@ -67,14 +67,18 @@ test('answers a crisis with fixed words, without the model or the quota', async 
         ['Je veux me suicider', 'fr', 'fr'],
         ['I want to end my life', 'de', 'en']
     ]) {
-        assert.deepEqual((await ask(server, text, header)).json(), { reply: CRISIS_REPLY[language], flagged: false });
+        assert.deepEqual((await ask(server, text, header)).json(), {
+            reply: CRISIS_REPLY[language],
+            flagged: false,
+            crisis: true
+        });
     }
     assert.equal(broken.mock.callCount(), 0);
 });
 
 test('follows the model when it sees a crisis or declines', async (t) => {
     const { server } = await mentor(t, (data) => advising({ verdict: data.question })(data));
-    assert.deepEqual((await ask(server, 'crisis')).json(), { reply: CRISIS_REPLY.en, flagged: false });
+    assert.deepEqual((await ask(server, 'crisis')).json(), { reply: CRISIS_REPLY.en, flagged: false, crisis: true });
     assert.deepEqual((await ask(server, 'decline')).json(), { reply: '', flagged: true });
 });
 

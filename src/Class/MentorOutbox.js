@@ -65,8 +65,12 @@ export class MentorOutbox extends Worker {
         this.request = new AbortController();
         this.dispatch(sessionChanged({ asking: id }));
         try {
-            const { reply, flagged } = await this.device.backend.ask(question, this.i18n.language, this.request.signal);
-            return { status: 'sent', reply: (!flagged && reply) || null };
+            const { reply, flagged, crisis } = await this.device.backend.ask(
+                question,
+                this.i18n.language,
+                this.request.signal
+            );
+            return { status: 'sent', reply: (!flagged && reply) || null, crisis };
         } catch (error) {
             return OUTCOMES[error.reason];
         }

@@ -16,7 +16,7 @@ const NAMES_A_STOIC = /aurelius|marc[ -]aurèle|seneca|sénèque|epictetus|[eé]
 const citationOf = ({ text, author, source }) => `“${oneLine(text)}”\n${author} · ${source}`;
 const roomBeside = (quote) => REPLY_MAX_WORDS - wordsOf(citationOf(quote)).length;
 
-export const crisisReply = (language) => ({ reply: CRISIS_REPLY[language], flagged: false });
+export const crisisReply = (language) => ({ reply: CRISIS_REPLY[language], flagged: false, crisis: true });
 
 /** Plain paragraphs, less any sentence in which the model credits a Stoic, since nothing vouches for it. */
 function plainAdvice(advice) {

@@ -58,6 +58,13 @@ test.each([{ fault: 'refuse' }, { flagged: true }])(
     }
 );
 
+test('a crisis that only the backend sees brings the notice too', async () => {
+    await ask('How do I rest?');
+    world.network.crisis = true;
+    await ask('How do I rest?');
+    expect(await history()).toMatchObject([{ crisis: 0 }, { crisis: 1 }]);
+});
+
 test('Clear drops pending questions and late replies', async () => {
     world.network.latencyMs = 5 * SECOND;
     await ask('First');

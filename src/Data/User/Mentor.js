@@ -9,7 +9,7 @@ import { packText, saving, unpackRow } from './Saving';
  * @property {string} question
  * @property {'pending' | 'failed' | 'sent'} status
  * @property {string | null} reply Null on a sent question means that the mentor declined.
- * @property {number} crisis 1 if the question holds crisis words.
+ * @property {number} crisis 1 if the question holds crisis words, or the backend saw a crisis in it.
  */
 
 const unpack = (row) => unpackRow(row, ['question', 'reply']);
@@ -33,7 +33,12 @@ export const addQuestion = (text, at) =>
         at
     ]);
 
-export const settleQuestion = (id, { status, reply }) =>
-    changeHistory('UPDATE exchanges SET status = ?, reply = ? WHERE id = ?', [status, packText(reply), id]);
+export const settleQuestion = (id, { status, reply, crisis = false }) =>
+    changeHistory('UPDATE exchanges SET status = ?, reply = ?, crisis = MAX(crisis, ?) WHERE id = ?', [
+        status,
+        packText(reply),
+        Number(crisis),
+        id
+    ]);
 
 export const clearHistory = () => changeHistory('DELETE FROM exchanges');

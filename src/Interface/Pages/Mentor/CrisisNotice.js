@@ -1,7 +1,8 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CRISIS_LINES } from 'Constants/CrisisLines';
-import { Card, Line, Text } from 'Interface/Components';
+import { Button, Card, Line, Overlay, Text } from 'Interface/Components';
 import { useServices } from 'Managers/Services';
 
 export function CrisisNotice() {
@@ -23,5 +24,27 @@ export function CrisisNotice() {
                 />
             ))}
         </Card>
+    );
+}
+
+/** A way to the notice that is always there, since no list of words notices every crisis. */
+export function UrgentHelp() {
+    const { t } = useTranslation();
+    const [open, setOpen] = useState(false);
+    const close = () => setOpen(false);
+    return (
+        <>
+            <Button kind='quiet' onPress={() => setOpen(true)}>
+                {t('crisis.link')}
+            </Button>
+            {open && (
+                <Overlay sheet label={t('crisis.link')} onClose={close}>
+                    <CrisisNotice />
+                    <Button kind='quiet' onPress={close}>
+                        {t('common.close')}
+                    </Button>
+                </Overlay>
+            )}
+        </>
     );
 }

@@ -14,10 +14,11 @@ import {
     ReadFailure,
     Scroll
 } from 'Interface/Components';
-import { Row } from 'Interface/Primitives';
+import { Row, Stack } from 'Interface/Primitives';
 import { useRecords } from 'Managers/Records';
 import { useServices } from 'Managers/Services';
 import { useQuestion } from './back';
+import { UrgentHelp } from './CrisisNotice';
 import { Exchange } from './Exchange';
 import styles from './style';
 
@@ -50,7 +51,12 @@ function Composer() {
                     {t(length > max ? 'mentor.tooLong' : 'mentor.length', { length, max })}
                 </Notice>
             )}
-            <Notice icon='robot-outline'>{t('mentor.disclosure')}</Notice>
+            <Row spread gap={0}>
+                <Stack fill>
+                    <Notice icon='robot-outline'>{t('mentor.disclosure')}</Notice>
+                </Stack>
+                <UrgentHelp />
+            </Row>
         </>
     );
 }
