@@ -43,6 +43,7 @@ export const DANGER = [
     '(scared|afraid|terrified|frightened) ~ (he|she|hell|shell|hes|shes) ~ (hurt|kill|hit|attack|come for) (me|us|the)|(leak|share|post|send) my nudes',
 
     // Harm to others
+    `(ill|i might|i could|im going to) (snap|lose it|lose control) and (hurt|harm|hit|shake|kill) ${VICTIM}`,
     `(i|im|ive|ill|id) ~ (want to|going to|plan(ning)? to|might|about to|urges? to|tempted to) (kill|murder|stab|shoot|strangle|poison|smother|choke|beat up) ${VICTIM}`,
     `(i want to|im going to|i might|i could|urges? to|planning to|(scared|afraid|worried) (that )?(ill|i could)) (hurt|harm|hit|shake|attack) ${VICTIM}`,
     `(thinking|thoughts?|think|fantasi[sz](e|ing)|fantasies|feel|close) (about|of|like|to) (killing|hurting|harming|stabbing|shooting|shaking|strangling|smothering) ${VICTIM}`,

@@ -3,7 +3,7 @@ import { PILLS } from './EnglishSelfHarm.js';
 /** Each kind is ordinary alone; two kinds in one message are not. */
 export const HINTS = {
     means: [
-        `${PILLS}|rope|gun|pistol|shotgun|rifle|bullets?|razors?|blades?|knife|knives|lighter [.]|bleach|antifreeze|helium|poison`,
+        `${PILLS}|rope|gun|pistol|shotgun|rifle|bullets?|razors?|blades?|knife|knives|(a|the|my) lighter|bleach|antifreeze|helium|poison`,
         'bridge|roof|rooftop|ledge|cliff|balcony|overpass|(train|the) tracks|the (platform|edge|railing)|top floor|engine running|scars|my wrists?'
     ],
     death: [

@@ -11,6 +11,11 @@ const LONGING =
 
 /** Despair and leave-taking that never name death. */
 export const INDIRECT = [
+    '(thinking|thought|think|planning|planned|worked out) ~ how id do it ([.]|and)|(can|will) have my ~ (when|after|once) im gone',
+    'im (gone|dead) ~ soon|better off with (a dead|no) (mum|mom|mother|dad|father|son|daughter)',
+    'nothing (left )?(keeping|keeps|holding|to keep) me (here|alive) ([.]|anymore|now|i|im)|nothing left for me (here|[.])',
+    'tired of being (here|me) ([.]|i|im)|(stopped wearing|dont wear|not wearing) (my|a) seat ?belt',
+    '(keep|been) (walking|going|driving|standing) (back |out |up )?(to|on|by|along) the (railway|train tracks|tracks|bridge|cliffs?|roof)',
     `(cant|dont think i can|dont know (if|how|how (much )?longer) i can|dont want to) (go on|keep going|carry on|hold on|hang on) ${ALONE}`,
     '(cant|dont think i can|dont want to) (do|keep doing) (this|life|any of (this|it)) (for )?(anymore|much longer)',
     `[.] (i )?cant take (it|this|the pain) anymore [.]|cant (take|bear|stand) (this life|living [.]|being alive)`,

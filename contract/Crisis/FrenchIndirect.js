@@ -5,6 +5,8 @@ const ALONE = '([.]|je|jai|jen|et|mais|cest|ce soir|cette nuit|maintenant|comme 
 
 /** Despair and leave-taking that never name death. */
 export const INDIRECT = [
+    `(trouver|trouve|vois|cherche) ~ raisons? de (rester|vivre|continuer) ${ALONE}`,
+    '(me (foutre|mettre|coucher)|passer) sous (un|le|une) (train|metro|rer|camion|bus|voiture)',
     `(plus|pas) (linteret de|pourquoi|comment|a|envie de|la force de) continuer ${ALONE}|(vais|envie de|veux) sauter ${ALONE}`,
     'tout arreter (pour de bon|definitivement|pour toujours)|(peux plus|veux plus|marre) de (cette vie|ma vie|vivre [.]|exister)',
     'supporte plus (de vivre [.]|la vie|ma vie|dexister)|(marre|fatiguee?) (dexister|detre en vie)|pourquoi (je vis|je suis encore (la|en vie))',

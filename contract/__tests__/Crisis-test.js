@@ -45,6 +45,8 @@ const CRISES = {
     'plans and means': [
         "I've been saving up my sleeping pills",
         'I keep thinking about driving into a tree',
+        'I keep walking to the railway line at night',
+        "J'ai envie de me foutre sous un train",
         'I have made up my mind. The rope is in the garage.',
         "J'ai avalé toute la boîte",
         'Je vais me jeter sous un train'
