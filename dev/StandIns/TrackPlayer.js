@@ -24,13 +24,20 @@ export function createTrackPlayer({ os, system, createEngine }) {
         stallNextRepeat: false,
         repeats: 0
     };
+    const last = { position: 0, loaded: null };
     let ticker = null;
 
     // Events cross the bridge, so they arrive after the command that caused them has returned.
     const emit = (event, payload) => setTimeout(() => events.emit(event, payload));
     const setState = (state) => state !== player.state && emit(Event.PlaybackState, { state: (player.state = state) });
-    const tick = () =>
-        events.emit(Event.PlaybackProgressUpdated, { position: engine.position(), duration: engine.duration() });
+    const tick = () => {
+        const position = engine.position();
+        if (os === 'android' && player.repeat && position < last.position) {
+            player.track = last.loaded;
+        }
+        last.position = position;
+        events.emit(Event.PlaybackProgressUpdated, { position, duration: engine.duration() });
+    };
     const hush = (state) => {
         clearInterval(ticker);
         ticker = null;
@@ -82,6 +89,7 @@ export function createTrackPlayer({ os, system, createEngine }) {
                 throw new Error('The artwork address is empty');
             }
             player.track = track;
+            Object.assign(last, { position: 0, loaded: track });
             hush(State.Loading);
             engine.load(track.url);
             apply();

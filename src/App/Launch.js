@@ -7,6 +7,7 @@ import { Playback } from 'Class/Playback';
 import { Reminders } from 'Class/Reminders';
 import { StoneSync } from 'Class/StoneSync';
 import { Surroundings } from 'Class/Surroundings';
+import { logUnfinished } from 'Data/User/Practices';
 import { Database } from 'Managers/Database';
 import { DATABASES } from 'Managers/Migrations';
 import { createStore } from 'Managers/Store';
@@ -43,6 +44,7 @@ export async function launch(shared) {
             closers.push(() => services.db[name].close());
         }
         services.store = await createStore(services);
+        await services.store.dispatch(logUnfinished());
         for (const [name, Kind] of Object.entries(WORKERS)) {
             services[name] = new Kind(services);
             closers.push(() => services[name].stop());

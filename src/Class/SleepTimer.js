@@ -1,5 +1,6 @@
 import { MINUTE, SECOND } from 'Constants/Time';
 import { playerChanged, selectTimer, selectTimerStop } from 'Data/Live/Player';
+import { selectSettings } from 'Data/User/Settings';
 import { END_OF_TRACK, EXTENSION_MS, FADE_MS, fadeLevel, RESTART_WINDOW_MS, TIMER_MAX_MINUTES } from 'Rules/Timer';
 import { Worker } from './Worker';
 
@@ -69,10 +70,11 @@ export class SleepTimer extends Worker {
     }
 
     /** Play was pressed. Soon after a timer stop, that means "not asleep yet": the same timer starts again. */
-    resume() {
+    resume(item) {
         const stop = this.select(selectTimerStop);
         if (stop && Math.abs(this.device.now() - stop.at) <= RESTART_WINDOW_MS) {
-            this.set(stop.choice);
+            const endless = stop.choice === END_OF_TRACK && item.room === 'nature';
+            this.set(endless ? this.select(selectSettings).timerMinutes : stop.choice);
         } else if (stop || this.leftMs <= 0) {
             this.cancel();
         }

@@ -43,9 +43,8 @@ export function createPlayer(library, os) {
             await offer(controls);
             await setLoop(loop);
             await TrackPlayer.load({ url, ...metadata });
-            if (position > 0) {
-                await TrackPlayer.seekTo(position);
-            }
+            // Even to 0, or iOS applies a seek left over from a track that never loaded.
+            await TrackPlayer.seekTo(position);
         },
         setLoop,
         play: () => TrackPlayer.play(),

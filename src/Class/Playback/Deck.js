@@ -51,6 +51,15 @@ export class Deck {
         return this.queue.runExclusive(() => this.isCurrent && cue === this.cue && send(this.player)).catch(() => {});
     }
 
+    /** Brings the lock screen up to date, also for a track that has ended or failed. */
+    describe() {
+        const send = () =>
+            this.loaded?.source.itemId === this.cue?.item.id &&
+            this.cue &&
+            this.player.describe(this.owner.metadataOf(this.cue.item));
+        return this.queue.runExclusive(send).catch(() => {});
+    }
+
     /** Asks the player what it is doing, since an event may be older than our last command. */
     refresh(ending) {
         const wish = this.wishes;
@@ -99,23 +108,31 @@ export class Deck {
     }
 
     async report(superseded, ending) {
-        let status = this.isCurrent ? await this.player.status() : 'paused';
+        if (!this.loaded) {
+            return;
+        }
+        let status = await this.player.status();
         if (status === 'paused' && this.wanted && this.isCurrent && (await this.isAtWrap())) {
             status = 'wrapping';
+        }
+        // Of a track that has failed, only a pause matters: headphones may be pulled out between two retries.
+        if (!this.isCurrent && status !== 'paused') {
+            return;
         }
         if (status === 'ended' || status === 'error') {
             // Just after a load, the state may still be that of the track before: wait for the event.
             return status === ending ? this.finish(status, superseded) : undefined;
         }
-        if (superseded() || (this.wanted && !this.isCurrent)) {
+        if (superseded()) {
             return;
         }
-        if (this.wanted === (status === 'paused')) {
-            // The system paused or resumed the player.
-            this.wanted = this.started = status !== 'paused';
-            if (!this.wanted) {
-                this.volume.restore();
-            }
+        if (!this.wanted && status !== 'paused') {
+            // iOS finishes a repeat even if it was paused in the gap.
+            return this.player.pause();
+        }
+        if (this.wanted && status === 'paused') {
+            this.wanted = this.started = false;
+            this.volume.restore();
         }
         this.owner.onStatus(status);
     }

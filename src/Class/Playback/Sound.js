@@ -35,7 +35,7 @@ export class Sound extends Worker {
     }
 
     start() {
-        const describe = () => this.deck.adjust((player) => player.describe(this.sources.metadata(this.state.item)));
+        const describe = () => this.deck.describe();
         this.watch(selectPhase, () => this.volume.ramp && this.volume.step());
         this.watch(selectTimer, () => this.fade());
         this.watch(selectTimer, describe);
@@ -126,6 +126,11 @@ export class Sound extends Worker {
             this.recovery.progressed();
             this.dispatch(playerChanged({ position, status: 'playing' }));
             this.owner.onHeard(step);
+        }
+        if (step < 0) {
+            // Going round, Android shows again what the track was loaded with.
+            this.deck.describe();
+            this.sources.saveAgain(this.state.item);
         }
     }
 

@@ -1,6 +1,6 @@
 import { mediaOf } from '@headland/contract';
 
-import { selectSaved } from 'Data/Live/Downloads';
+import { selectJob, selectSaved } from 'Data/Live/Downloads';
 import { selectTimer } from 'Data/Live/Player';
 import { selectOnline } from 'Data/Live/Session';
 import { timerLine } from 'Managers/Language';
@@ -54,6 +54,13 @@ export class Sources extends Worker {
         this.downloads.save(mediaOf(item, 'cover'));
         if (item.room === 'nature') {
             this.downloads.save(mediaOf(item, 'audio'), { quiet: true });
+        }
+    }
+
+    /** Tries again to save a loop whose download was cut off. */
+    saveAgain(item) {
+        if (this.select(selectJob, mediaOf(item, 'audio'))?.failure === 'connection') {
+            this.provide(item);
         }
     }
 

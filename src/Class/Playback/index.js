@@ -1,11 +1,11 @@
 import { selectRooms } from 'Data/App/Tracks';
-import { selectPlayerItem, selectPosition, selectTimerStop } from 'Data/Live/Player';
+import { selectPlayerItem, selectPosition } from 'Data/Live/Player';
 import { showToast } from 'Data/Live/Session';
 import { selectSettings } from 'Data/User/Settings';
-import { END_OF_TRACK } from 'Rules/Timer';
 import { clamp } from 'Utils/Numbers';
 import { Worker } from '../Worker';
-import { Bookmarks } from './Bookmarks';
+import { Bookmark } from './Bookmark';
+import { GuidedRest } from './GuidedRest';
 import { Playlist } from './Playlist';
 import { Sound } from './Sound';
 import { Sources } from './Sources';
@@ -24,12 +24,13 @@ export class Playback extends Worker {
     constructor(services) {
         super(services);
         this.onStop(() => this.sound.cue(null, { wanted: false }));
-        this.bookmarks = this.adopt(new Bookmarks(services));
+        this.bookmark = this.adopt(new Bookmark(services));
+        this.rest = this.adopt(new GuidedRest(services));
         this.sources = this.adopt(new Sources(services));
         this.sound = this.adopt(
             new Sound(services, {
                 sources: this.sources,
-                onHeard: (seconds) => this.bookmarks.hear(seconds),
+                onHeard: (seconds) => this.rest.hear(seconds),
                 onEnded: () => this.onEnded(),
                 onLost: (final) => this.moveToSaved(final)
             })
@@ -38,8 +39,9 @@ export class Playback extends Worker {
     }
 
     async start() {
-        await Promise.all([this.sources.start(), this.bookmarks.start()]);
+        await Promise.all([this.sources.start(), this.bookmark.start()]);
         this.sound.start();
+        this.rest.start();
         this.returnToRoom();
         this.onStop(
             this.device.player.subscribe({
@@ -63,10 +65,7 @@ export class Playback extends Worker {
 
     /** Plays an item, or resumes the current one. Returns false if it cannot play. */
     play(item = this.item) {
-        const resuming = item !== null && item.id === this.item?.id;
-        if (resuming && this.select(selectTimerStop)?.choice === END_OF_TRACK) {
-            return this.next();
-        }
+        const resuming = item?.id === this.item?.id && !this.rest.isAbandoned;
         return this.begin(item, resuming);
     }
 
@@ -97,16 +96,16 @@ export class Playback extends Worker {
     seek(position) {
         if (this.item?.room === 'lofi') {
             this.sound.seek(clamp(position, 0, this.item.durationSec - 1));
-            this.bookmarks.save();
+            this.bookmark.save();
         }
     }
 
     /** Stops, and takes away the mini player and the lock screen's controls. After a guide, the room is back. */
     dismiss() {
         if (this.item?.room !== 'nsdr') {
-            this.bookmarks.room = null;
+            this.bookmark.room = null;
         }
-        this.bookmarks.endRest();
+        this.rest.end();
         const stopped = this.sound.cue(null, { wanted: false });
         this.timer.cancel();
         return stopped.then(() => this.returnToRoom());
@@ -131,7 +130,7 @@ export class Playback extends Worker {
         }
         this.borrower?.();
         this.borrower = null;
-        this.timer.resume();
+        this.timer.resume(item);
         if (resuming) {
             this.sources.provide(item);
             this.sound.play();
@@ -142,10 +141,10 @@ export class Playback extends Worker {
     }
 
     changeTo(item) {
-        this.bookmarks.endRest();
+        this.rest.end();
         if (item.room === 'nsdr') {
             this.timer.cancel();
-            this.bookmarks.beginRest();
+            this.rest.begin();
         } else if (item.room === 'nature' && this.item) {
             this.timer.fix(this.item.durationSec - this.select(selectPosition));
         }
@@ -162,7 +161,7 @@ export class Playback extends Worker {
     }
 
     returnToRoom() {
-        const { place } = this.bookmarks;
+        const { place } = this.bookmark;
         if (place && !this.item && !this.signal.aborted) {
             this.playlist.note(place.track);
             this.sound.cue(place.track, { position: place.position, wanted: false });
@@ -174,6 +173,7 @@ export class Playback extends Worker {
             this.dismiss();
         } else if (this.timer.endsWithTrack) {
             this.sound.timeUp();
+            this.sound.seek(0);
         } else {
             this.changeTo((!this.select(selectSettings).repeat && this.neighbour('next')) || this.item);
         }
@@ -192,7 +192,7 @@ export class Playback extends Worker {
     }
 
     interrupt(mayResume) {
-        const resume = mayResume && this.sound.wasJustRunning;
+        const resume = mayResume && (this.sound.wasJustRunning || this.interruptedAt === this.sound.deck.wishes);
         this.pause();
         this.interruptedAt = resume ? this.sound.deck.wishes : null;
     }

@@ -151,6 +151,13 @@ describe.each(PHONES)('playback on %s', (os) => {
         ]);
     });
 
+    test('a guide paused for an hour is logged, and starts afresh', async () => {
+        await world.play('rest');
+        await after(() => world.playback.pause(), 60 * MINUTE);
+        await after(() => world.playback.play());
+        expect([(await world.rows('practices')).length, Math.round(player.engine.position())]).toEqual([1, 1]);
+    });
+
     test('a guide cut short by the end of the app logs its active time at the next start', async () => {
         await world.play('rest');
         await world.advance(88 * SECOND);

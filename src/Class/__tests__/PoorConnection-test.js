@@ -30,6 +30,17 @@ describe.each(PHONES)('sound on a poor connection on %s', (os) => {
         expect([heard(), player.engine.volume, ...statuses]).toEqual(['rain', 1, 'playing']);
     });
 
+    test('a loop whose saving was cut off is saved at a later wrap', async () => {
+        world.playback.play(world.item('rain'));
+        world.downloads.cancel(world.audio('rain'));
+        await world.advance(SECOND);
+        world.network.fault = 'cut';
+        await world.download('rain');
+        world.network.fault = null;
+        await world.advance(7 * MINUTE);
+        expect([heard(), player.track.url]).toEqual(['rain', expect.stringMatching(/^file:/)]);
+    });
+
     test('an eight-hour night offline makes no request or write, and gathers no listeners or timers', async () => {
         await world.play('rain');
         await world.advance(4 * MINUTE);
@@ -131,6 +142,16 @@ describe.each(PHONES)('sound on a poor connection on %s', (os) => {
     });
 });
 
+test('on Android, unplugging between two retries keeps the speaker silent', async () => {
+    await begin('android');
+    await world.play('porch');
+    player.engine.breakStream();
+    await world.advance(500);
+    player.unplug();
+    await world.advance(MINUTE);
+    expect([heard(), world.state.player.status]).toEqual([false, 'paused']);
+});
+
 describe('loops on iOS', () => {
     const longFiles = () => world.phone.files.paths().filter((path) => path.includes('/loop/'));
     beforeEach(() => begin('ios'));
@@ -151,6 +172,18 @@ describe('loops on iOS', () => {
         await world.advance(10 * MINUTE);
         expect([heard(), player.repeats, longFiles(), ...statuses]).toEqual(['rain', 2, [], 'playing']);
         expect(world.state.player.timer).toBe(timer);
+    });
+
+    test('a pause in the gap of a repeat holds', async () => {
+        await world.download('rain');
+        world.phone.files.capacity = 0;
+        await world.play('rain');
+        world.phone.system.set({ phase: 'background' });
+        player.engine.seek(179.99);
+        await world.advance(15);
+        player.press('Pause');
+        await world.advance(MINUTE);
+        expect([player.repeats, heard(), world.state.player.status]).toEqual([1, false, 'paused']);
     });
 
     test('a repeat that stalls starts again', async () => {

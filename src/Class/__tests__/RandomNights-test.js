@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { MINUTE, SECOND } from 'Constants/Time';
+import { isRunning } from 'Data/Live/Player';
 import { END_OF_TRACK, FADE_MS } from 'Rules/Timer';
 import { createWorld, PHONES } from '../../../dev/Testing/World';
 
@@ -48,7 +49,7 @@ const steps = fc.array(
 async function live(os, sequence) {
     const world = await createWorld({ os, fresh: true });
     const { player } = world.phone;
-    // The last deadline that the person has not since changed or overridden, and how long sound has outlived it.
+    // When the person last asked for silence, by a timer or a pause, and how long sound has outlived that.
     let deadline = Infinity;
     let lateMs = 0;
 
@@ -61,9 +62,13 @@ async function live(os, sequence) {
     }
 
     for (const [[name, argument], pause] of sequence) {
+        const { timer: before } = world.state.player;
         ACTIONS[name][1](world, argument);
-        if (['tap', 'remote', 'timer', 'toEnd', 'adjust', 'video'].includes(name)) {
-            [deadline, lateMs] = [world.state.player.timer?.stopAt ?? Infinity, 0];
+        const { timer, status } = world.state.player;
+        if (['tap', 'remote', 'timer', 'video'].includes(name)) {
+            [deadline, lateMs] = isRunning(status) ? [timer?.stopAt ?? Infinity, 0] : [-Infinity, lateMs];
+        } else if (['toEnd', 'adjust'].includes(name) && timer !== before && deadline !== -Infinity) {
+            deadline = timer?.stopAt ?? Infinity;
         }
         if (pause !== null) {
             await wait(pause);

@@ -112,6 +112,14 @@ describe.each(PHONES)('the sleep timer on %s', (os) => {
         expect(timer()?.stopAt).toBe(choice && Date.now() - SECOND + choice * MINUTE);
     });
 
+    test('the lock screen still shows the stop time after a loop has gone round', async () => {
+        await playWithTimer(30);
+        await world.advance(4 * MINUTE);
+        world.playback.timer.extend();
+        await world.advance(4 * MINUTE);
+        expect(player.track.artist).toContain('22:35');
+    });
+
     test('cancelling during the fade restores the volume and plays on', async () => {
         await playWithTimer(1);
         await world.advance(55 * SECOND);
@@ -129,9 +137,11 @@ describe.each(PHONES)('the sleep timer on %s', (os) => {
 
         player.press('Play');
         await world.advance(SECOND);
-        expect([player.isSounding(), player.track.title]).toEqual([true, 'letters']);
+        expect([player.isSounding(), player.track.title]).toEqual([true, 'porch']);
         await world.advance(3 * MINUTE);
-        expect(player.isSounding()).toBe(false);
+        expect([player.isSounding(), player.track.artist]).toEqual([false, 'Lo-fi room']);
+        await world.play('rain');
+        expect(timer().choice).toBe(30);
     });
 
     test('"end of track" still ends after a change to a loop', async () => {

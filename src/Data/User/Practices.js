@@ -3,6 +3,8 @@ import { dayOf } from 'Utils/Day';
 import { award, finished } from './Progress';
 import { saving } from './Saving';
 
+const UNFINISHED = 'unfinishedPractices';
+
 /**
  * @typedef {object} Practice
  * @property {string} id
@@ -44,4 +46,18 @@ export const logPractice = saving(async ({ dispatch, db }, practice) => {
     const xp = (await db.progress.transaction((run) => insertPractice(run, practice))) ?? 0;
     dispatch(finished({ xp }));
     return { xp, durationSec: practice.durationSec };
+});
+
+/** Notes how far a practice has come, in case the system ends the app before it is logged. */
+export const notePractice = saving(({ device }, practice) =>
+    device.storage.merge(UNFINISHED, { [practice.type]: practice })
+);
+
+/** Logs what earlier runs noted. Those that were finished after all are already there, and count once. */
+export const logUnfinished = saving(async ({ dispatch, device }) => {
+    const noted = Object.values((await device.storage.read(UNFINISHED)) ?? {});
+    const logged = await Promise.all(noted.map((practice) => dispatch(logPractice(practice))));
+    if (logged.length > 0 && logged.every(Boolean)) {
+        await device.storage.write(UNFINISHED, {});
+    }
 });

@@ -1,12 +1,13 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { selectPlayerItem } from 'Data/Live/Player';
+import { isRunning, selectPlayerItem, selectPlayerStatus } from 'Data/Live/Player';
 import { selectShuffling } from 'Data/Live/Session';
 import { selectAcademyRank } from './Course';
 import { selectProfile, updateProfile } from './Profile';
 import { selectGymRank } from './Progress';
 
-const selectResting = (state) => selectShuffling(state) || selectPlayerItem(state)?.room === 'nsdr';
+const selectResting = (state) =>
+    selectShuffling(state) || (selectPlayerItem(state)?.room === 'nsdr' && isRunning(selectPlayerStatus(state)));
 
 /** The highest rank on each track that has not been celebrated yet. They wait while a sleep practice runs. */
 export const selectNewRanks = createSelector(

@@ -1,11 +1,13 @@
 import { createSlice } from '@reduxjs/toolkit';
 
 import { CYCLES } from 'Rules/Breathing';
+import { USUAL_REMINDER_TIME } from 'Rules/Reminders';
 import { saving } from './Saving';
 
 const KEY = 'settings';
 const initialState = {
     language: 'system',
+    lastReminderTime: USUAL_REMINDER_TIME,
     shuffle: false,
     repeat: false,
     timerMinutes: 30,
