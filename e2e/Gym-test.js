@@ -27,6 +27,14 @@ test('an emotional answer gives 0 XP and shows its outcome', async ({ app }) => 
     await expect(app.text('0 XP')).toBeVisible();
 });
 
+test('a double tap on "Face it" answers nothing', async ({ app }) => {
+    await app.onboard();
+    await app.synced();
+    await app.id('daily-scenario').dblclick({ delay: 60 });
+    await app.tap('Close');
+    await expect(app.id('streak')).toHaveText('0-day streak');
+});
+
 test('a Wi-Fi login page gives no content and a Retry that works', async ({ app, request }) => {
     await request.post('/api/dev/switches', { data: { portal: true } });
     await app.onboard();

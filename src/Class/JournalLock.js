@@ -1,7 +1,10 @@
+import { SECOND } from 'Constants/Time';
 import { selectInForeground, showToast } from 'Data/Live/Session';
 import { journalChanged, selectJournal } from 'Data/User/Journal';
 import { selectAppLock, updateProfile } from 'Data/User/Profile';
 import { Worker } from './Worker';
+
+const RETURN_MS = 3 * SECOND;
 
 /** A phone that says plainly that it has no passcode cannot keep anyone out, so it must not keep its owner out. */
 const passes = (answer) => answer === 'confirmed' || answer === 'noPasscode';
@@ -10,10 +13,16 @@ const passes = (answer) => answer === 'confirmed' || answer === 'noPasscode';
 export class JournalLock extends Worker {
     screens = 0;
     prompt = null;
+    answeredAt = 0;
 
     start() {
-        // The system's prompt itself sends the app to the background on Android.
-        this.watch(selectInForeground, (inFront) => !inFront && !this.prompt && this.lock());
+        this.watch(selectInForeground, (inFront) => {
+            // The system's prompt itself sends the app to the background on Android, and its answer brings it back.
+            const backFromPrompt = inFront && Math.abs(this.device.now() - this.answeredAt) < RETURN_MS;
+            if (!this.prompt && !backFromPrompt) {
+                this.lock();
+            }
+        });
     }
 
     /** Called by each journal screen as it opens. Returns what to call when it closes. */
@@ -70,10 +79,14 @@ export class JournalLock extends Worker {
         }
     }
 
-    ask() {
-        this.prompt ??= this.device.biometrics
-            .confirm(this.i18n.t('journal.lock.prompt'))
-            .finally(() => (this.prompt = null));
-        return this.prompt;
+    async ask() {
+        const answer = await (this.prompt ??= this.device.biometrics.confirm(this.i18n.t('journal.lock.prompt')));
+        this.prompt = null;
+        this.answeredAt = this.device.now();
+        // A prompt also fails when the app is left while it is up.
+        if (!passes(answer)) {
+            this.lock();
+        }
+        return answer;
     }
 }

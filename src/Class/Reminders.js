@@ -3,8 +3,8 @@ import { Mutex } from 'async-mutex';
 import { selectInForeground, selectToday, showToast } from 'Data/Live/Session';
 import { selectReminderTime, updateProfile } from 'Data/User/Profile';
 import { selectActiveDays } from 'Data/User/Progress';
-import { selectLanguage } from 'Data/User/Settings';
-import { reminderSchedule, USUAL_REMINDER_TIME } from 'Rules/Reminders';
+import { changeSettings, selectLanguage, selectSettings } from 'Data/User/Settings';
+import { reminderSchedule } from 'Rules/Reminders';
 import { Worker } from './Worker';
 
 /** Keeps a month of dated reminders scheduled, and rebuilds them whenever what they depend on changes. */
@@ -19,13 +19,20 @@ export class Reminders extends Worker {
         this.retry();
     }
 
-    /** Asks for permission and, if it is given, sets the usual time. Resolves with whether it was. */
+    /** Asks for permission and, if it is given, sets the time last used. Resolves with whether it was. */
     async turnOn() {
         const allowed = await this.device.notifications.requestPermission().catch(() => false);
         if (allowed) {
-            await this.dispatch(updateProfile({ reminderTime: USUAL_REMINDER_TIME }));
+            await this.dispatch(updateProfile({ reminderTime: this.select(selectSettings).lastReminderTime }));
         }
         return allowed;
+    }
+
+    async turnOff() {
+        const lastReminderTime = this.select(selectReminderTime);
+        if (lastReminderTime && (await this.dispatch(updateProfile({ reminderTime: null })))) {
+            await this.dispatch(changeSettings({ lastReminderTime }));
+        }
     }
 
     retry() {

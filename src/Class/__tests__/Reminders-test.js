@@ -38,10 +38,12 @@ test('finishing a scenario cancels today’s reminder and keeps tomorrow’s', a
     expect(times()[0]).toBe('2027-01-05T20:00');
 });
 
-test('reminders follow the language, and go when turned off', async () => {
+test('reminders follow the language, go when turned off, and return at the same time', async () => {
     await remindAt('20:00');
     await world.finish(world.dispatch(changeSettings({ language: 'fr' })));
     expect(triggers()[0].notification.title).toBe('La situation du jour vous attend');
-    await world.finish(world.dispatch(updateProfile({ reminderTime: null })));
+    await world.finish(world.reminders.turnOff());
     expect(times()).toEqual([]);
+    await world.finish(world.reminders.turnOn());
+    expect(times()[0]).toBe('2027-01-04T20:00');
 });

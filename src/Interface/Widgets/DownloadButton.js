@@ -30,7 +30,7 @@ export function useDownloadLine(media) {
 }
 
 /** Downloads, cancels, retries, updates or removes a file, whichever comes next. */
-export function DownloadButton({ media, title, style }) {
+export function DownloadButton({ media, title, savedLook, style }) {
     const { t } = useTranslation();
     const { downloads } = useServices();
     const { state, percent } = useDownload(media);
@@ -42,6 +42,7 @@ export function DownloadButton({ media, title, style }) {
             <IconButton
                 icon={`circle-slice-${1 + Math.floor((percent * 7) / 100)}`}
                 {...LOOKS[state]}
+                {...(state === 'saved' && savedLook)}
                 size={22}
                 label={t(`downloads.action.${state}`, { title })}
                 onPress={actions[state] ?? (() => downloads.save(media))}
@@ -62,7 +63,7 @@ export function DownloadButton({ media, title, style }) {
 export function DownloadLine(props) {
     return (
         <Line title={props.title} detail={useDownloadLine(props.media)}>
-            <DownloadButton {...props} />
+            <DownloadButton {...props} savedLook={{ icon: 'trash-can-outline', tone: 'muted' }} />
         </Line>
     );
 }

@@ -4,7 +4,7 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { SECOND } from 'Constants/Time';
 import { selectInForeground } from 'Data/Live/Session';
-import { logPractice } from 'Data/User/Practices';
+import { logPractice, notePractice } from 'Data/User/Practices';
 import { useServices } from 'Managers/Services';
 import { Stopwatch } from 'Utils/Stopwatch';
 import { useTicking } from './useTicking';
@@ -26,12 +26,12 @@ export function usePractice({ type, lengthMs = Infinity, deadline = Infinity, on
     const [paused, setPaused] = useState(false);
 
     const elapsed = () => Math.min(watch.elapsedMs, lengthMs);
-    const log = () => {
+    const record = (thunk) => {
         const durationSec = Math.floor(elapsed() / SECOND);
         const { id, startedAt } = session;
-        return (session.logged ??=
-            durationSec > 0 ? dispatch(logPractice({ id, type, startedAt, durationSec })) : null);
+        return durationSec > 0 ? dispatch(thunk({ id, type, startedAt, durationSec })) : null;
     };
+    const log = () => (session.logged ??= record(logPractice));
     const end = async () => onEnd(await log());
 
     // Only whole seconds are drawn.
@@ -44,6 +44,7 @@ export function usePractice({ type, lengthMs = Infinity, deadline = Infinity, on
         setPaused(true);
     }
 
+    const onHalt = useEffectEvent(() => record(notePractice));
     const running = !paused && !over;
     useEffect(() => {
         if (!running) {
@@ -53,6 +54,7 @@ export function usePractice({ type, lengthMs = Infinity, deadline = Infinity, on
         keepAwake.activateKeepAwake();
         return () => {
             watch.stop();
+            onHalt();
             keepAwake.deactivateKeepAwake();
         };
     }, [running, watch, keepAwake]);

@@ -121,6 +121,16 @@ test('a practice that is simply left is logged, and lets the screen sleep', asyn
     expect([world.phone.system.state.awake, world.state.progress.xp]).toEqual([false, 5]);
 });
 
+test('a shuffle ended by locking the phone is logged at the next start', async () => {
+    await open();
+    await tap('Practices', 'Cognitive shuffle', 'Begin', /^Start/);
+    await wait(70 * SECOND);
+    await setSystem({ phase: 'background' });
+    await wait();
+    await world.start();
+    expect(await world.rows('practices')).toMatchObject([{ type: 'shuffle', durationSec: 70 }]);
+});
+
 test('a lesson without its video says so, and can be completed', async () => {
     await open({}, () => world.setClock('2027-01-05T09:00'));
     await tap('Academy', 'Today · Lesson 2', 'Mark complete');

@@ -17,8 +17,8 @@ export function Reminder() {
     const today = useSelector(selectToday);
     const [refused, setRefused] = useState(false);
 
-    const pick = useCallback((date) => dispatch(updateProfile({ reminderTime: date && timeOf(date) })), [dispatch]);
-    const toggle = async (on) => (on ? setRefused(!(await reminders.turnOn())) : pick(null));
+    const pick = useCallback((date) => dispatch(updateProfile({ reminderTime: timeOf(date) })), [dispatch]);
+    const toggle = async (on) => (on ? setRefused(!(await reminders.turnOn())) : reminders.turnOff());
 
     return (
         <>

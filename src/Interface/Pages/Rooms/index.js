@@ -67,7 +67,12 @@ export function Rooms({ navigation }) {
                     <Stack onLayout={onLayout}>
                         {timerStop && <Notice icon='weather-night'>{t('timer.stopped', timerStop)}</Notice>}
                         <RoomHeading room='lofi' count={lofi.length}>
-                            <Button kind='outline' icon='play' onPress={() => playback.playRoom('lofi')}>
+                            <Button
+                                kind='outline'
+                                icon='play'
+                                disabled={lofi.length === 0}
+                                onPress={() => playback.playRoom('lofi')}
+                            >
                                 {t('rooms.playRoom')}
                             </Button>
                         </RoomHeading>

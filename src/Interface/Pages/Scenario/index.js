@@ -1,10 +1,10 @@
 import { nanoid } from '@reduxjs/toolkit';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, Page, Scroll, Text } from 'Interface/Components';
+import { Button, Page } from 'Interface/Components';
 import { useScenario } from './back';
 import { Outcome } from './Outcome';
-import styles from './style';
+import { Situation } from './Situation';
 
 export function Scenario({ navigation, route }) {
     const { t } = useTranslation();
@@ -26,23 +26,7 @@ export function Scenario({ navigation, route }) {
 
     return (
         <Page title={t(`areas.${scenario.tags[0]}`)} backIcon='close' onBack={navigation.goBack} footer={footer}>
-            {chosen ? (
-                <Outcome {...view} />
-            ) : (
-                <Scroll>
-                    <Text variant='situation' style={styles.situation}>
-                        {scenario.situation}
-                    </Text>
-                    <Text variant='label' tone='muted' role='heading'>
-                        {t('scenario.ask')}
-                    </Text>
-                    {options.map((option) => (
-                        <Card key={option.id} testID='option' onPress={() => choose(option)}>
-                            <Text variant='lead'>{option.text}</Text>
-                        </Card>
-                    ))}
-                </Scroll>
-            )}
+            {chosen ? <Outcome {...view} /> : <Situation scenario={scenario} options={options} choose={choose} />}
         </Page>
     );
 }
