@@ -22,6 +22,7 @@ export function createPlayerModule(os, emit) {
         setVolume: (volume) => (held.volume = volume),
         load: (track) => (held.track = { ...track, repeatAtLoad: held.repeat }),
         updateMetadataForTrack: (index, metadata) => Object.assign(held.track, metadata),
+        seekTo: (position) => (held.position = position),
         play: () => setPlaying(true),
         pause: () => setPlaying(false),
         reset: () => (held.track = null),
