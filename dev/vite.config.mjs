@@ -24,7 +24,8 @@ const ourBabel = {
             configFile: false,
             sourceMaps: true,
             presets,
-            plugins: appBabel.plugins
+            plugins: appBabel.plugins,
+            overrides: appBabel.overrides
         });
         return { code: result.code, map: result.map };
     }
