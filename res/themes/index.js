@@ -53,7 +53,7 @@ const face = (fontFamily, fontSize, lineHeight, more) => ({
 export const type = {
     giant: face(fonts.serif, 52, 68),
     display: face(fonts.serif, 29, 38),
-    situation: face(fonts.serif, 23, 33),
+    situation: face(fonts.serif, 22, 31),
     title: face(fonts.serifMedium, 21, 28),
     quote: face(fonts.serifItalic, 20, 28),
     lead: face(fonts.sans, 17, 26),

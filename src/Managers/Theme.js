@@ -1,5 +1,5 @@
 import { DarkTheme } from '@react-navigation/native';
-import { configureFonts, MD3DarkTheme } from 'react-native-paper';
+import { configureFonts, DefaultTheme } from 'react-native-paper';
 
 import { colors, fonts, type } from 'res/themes';
 
@@ -7,10 +7,12 @@ const plainFace = { fontFamily: fonts.sans, fontWeight: 'normal' };
 
 /** res/themes as Paper reads it. Our type styles are its text variants. */
 export const paperTheme = {
-    ...MD3DarkTheme,
+    // Paper's Babel plugin cannot import MD3DarkTheme without all of Paper.
+    ...DefaultTheme,
+    dark: true,
     fonts: { ...configureFonts({ config: { ...plainFace, letterSpacing: 0 } }), ...type },
     colors: {
-        ...MD3DarkTheme.colors,
+        ...DefaultTheme.colors,
         primary: colors.accent,
         onPrimary: colors.onAccent,
         background: colors.ground,
@@ -19,9 +21,7 @@ export const paperTheme = {
         onSurfaceVariant: colors.muted,
         outline: colors.track,
         outlineVariant: colors.line,
-        error: colors.emotion,
-        backdrop: colors.scrim,
-        elevation: { ...MD3DarkTheme.colors.elevation, level3: colors.sheet }
+        error: colors.emotion
     }
 };
 

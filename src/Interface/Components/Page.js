@@ -98,6 +98,6 @@ const styles = StyleSheet.create({
     row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -sizes.margin },
     rowContent: { paddingHorizontal: sizes.margin },
     listHeader: { paddingBottom: sizes.gap },
-    gap: { height: sizes.gap },
+    gap: { width: sizes.gap, height: sizes.gap },
     footer: { paddingHorizontal: sizes.margin, paddingVertical: sizes.gap }
 });

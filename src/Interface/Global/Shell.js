@@ -1,4 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -18,6 +19,8 @@ function Dock({ withPlayer }) {
     const toast = useSelector(selectToast);
     const online = useSelector(selectOnline);
     const item = useSelector(selectPlayerItem);
+    // Sound starts first, and the mini player is drawn after.
+    const docked = useDeferredValue(Boolean(item));
     return (
         <>
             {toast && focused && <Toast toast={toast} style={styles.strip} />}
@@ -26,7 +29,7 @@ function Dock({ withPlayer }) {
                     <Notice icon='cloud-off-outline'>{t('common.offline')}</Notice>
                 </Row>
             )}
-            {item && withPlayer && <MiniPlayer item={item} style={styles.strip} />}
+            {item && docked && withPlayer && <MiniPlayer item={item} style={styles.strip} />}
         </>
     );
 }

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Banner, Button, Card, Page, Scroll, Text, Toggle } from 'Interface/Components';
+import { Stack } from 'Interface/Primitives';
 import { PersonFields } from 'Interface/Widgets';
 import { sceneArt } from 'res/art';
 import { useOnboarding } from './back';
@@ -9,14 +10,7 @@ export function Onboarding() {
     const { t } = useTranslation();
     const { form, remind, setRemind, begin } = useOnboarding();
     return (
-        <Page
-            title={t('onboarding.title')}
-            footer={
-                <Button testID='begin' onPress={begin}>
-                    {t('common.begin')}
-                </Button>
-            }
-        >
+        <Page title={t('onboarding.title')}>
             <Scroll gap={20}>
                 <Card top={<Banner source={sceneArt.welcome} ratio={1.9} />}>
                     <Text variant='title'>{t('onboarding.promise')}</Text>
@@ -31,6 +25,10 @@ export function Onboarding() {
                     value={remind}
                     onChange={setRemind}
                 />
+                <Stack fill />
+                <Button testID='begin' onPress={begin}>
+                    {t('common.begin')}
+                </Button>
             </Scroll>
         </Page>
     );

@@ -25,7 +25,7 @@ export const TrackTile = memo(function TrackTile({ track, width, onTimer }) {
     const tone = status ? 'accent' : 'text';
 
     return (
-        <View testID={`track-${track.id}`} style={{ width }}>
+        <View testID={`track-${track.id}`} style={[styles.tile, { width }]}>
             <Touch label={button.label} accessibilityHint={line} onPress={button.onPress}>
                 <View>
                     <Picture item={track} style={styles.cover} />

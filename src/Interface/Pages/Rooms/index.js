@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux';
 
 import { selectRooms } from 'Data/App/Tracks';
 import { selectTimerStop } from 'Data/Live/Player';
-import { Button, IconButton, Notice, Page, Scroll, Sideways, Text } from 'Interface/Components';
+import { Button, IconButton, List, Notice, Page, Text } from 'Interface/Components';
 import { Row, Stack, useWidth } from 'Interface/Primitives';
 import { ContentMissing, SleepTimerSheet } from 'Interface/Widgets';
 import { useServices } from 'Managers/Services';
@@ -37,16 +37,36 @@ export function Rooms({ navigation }) {
     const [timerTrack, setTimerTrack] = useState(null);
     const [width, onLayout] = useWidth();
 
-    const tiles = (tracks) =>
-        width > 0 &&
-        tracks.map((track) => (
-            <TrackTile
-                key={track.id}
-                track={track}
-                width={Math.floor((width - sizes.gap) / 2)}
-                onTimer={setTimerTrack}
+    const tileWidth = Math.floor((width - 2 * sizes.margin - sizes.gap) / 2);
+    const tiles = (tracks) => ({
+        data: width > 0 ? tracks : [],
+        initialNumToRender: 3,
+        renderItem: ({ item }) => <TrackTile track={item} width={tileWidth} onTimer={setTimerTrack} />
+    });
+
+    const header = (
+        <>
+            {timerStop && <Notice icon='weather-night'>{t('timer.stopped', timerStop)}</Notice>}
+            <RoomHeading room='lofi' count={lofi.length}>
+                <Button
+                    kind='outline'
+                    icon='play'
+                    disabled={lofi.length === 0}
+                    onPress={() => playback.playRoom('lofi')}
+                >
+                    {t('rooms.playRoom')}
+                </Button>
+            </RoomHeading>
+            <List
+                {...tiles(lofi)}
+                horizontal
+                showsHorizontalScrollIndicator={false}
+                style={styles.shelf}
+                contentContainerStyle={styles.shelfContent}
             />
-        ));
+            <RoomHeading room='nature' />
+        </>
+    );
 
     return (
         <Page
@@ -60,30 +80,19 @@ export function Rooms({ navigation }) {
                 />
             }
         >
-            <Scroll>
+            <Stack fill onLayout={onLayout}>
                 {lofi.length + nature.length === 0 ? (
                     <ContentMissing kind='tracks' />
                 ) : (
-                    <Stack onLayout={onLayout}>
-                        {timerStop && <Notice icon='weather-night'>{t('timer.stopped', timerStop)}</Notice>}
-                        <RoomHeading room='lofi' count={lofi.length}>
-                            <Button
-                                kind='outline'
-                                icon='play'
-                                disabled={lofi.length === 0}
-                                onPress={() => playback.playRoom('lofi')}
-                            >
-                                {t('rooms.playRoom')}
-                            </Button>
-                        </RoomHeading>
-                        <Sideways gap={sizes.gap}>{tiles(lofi)}</Sideways>
-                        <RoomHeading room='nature' />
-                        <Row wrap style={styles.grid}>
-                            {tiles(nature)}
-                        </Row>
-                    </Stack>
+                    <List
+                        {...tiles(nature)}
+                        initialNumToRender={2}
+                        numColumns={2}
+                        columnWrapperStyle={styles.grid}
+                        header={header}
+                    />
                 )}
-            </Scroll>
+            </Stack>
             {timerTrack && <SleepTimerSheet track={timerTrack} onClose={() => setTimerTrack(null)} />}
         </Page>
     );

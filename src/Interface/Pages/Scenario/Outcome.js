@@ -9,7 +9,7 @@ const tagOf = (t, { kind, motive }) => `${t(`scenario.${kind}`)} · ${t(`motives
 
 function OtherPath({ option }) {
     const { t } = useTranslation();
-    // After an emotional choice, the reasoned path is the lesson: it starts open.
+    // After an emotional choice, the reasoned path is the lesson: it comes first and starts open.
     const [open, setOpen] = useState(option.kind === 'reason');
     return (
         <Card padding={14} aria-expanded={open} onPress={() => setOpen(!open)}>
@@ -30,6 +30,7 @@ function OtherPath({ option }) {
 export function Outcome({ scenario, options, chosen, xp, quote, replay }) {
     const { t } = useTranslation();
     const tag = tagOf(t, chosen);
+    const others = options.filter((option) => option !== chosen).sort((a, b) => b.xp - a.xp);
     useEffect(() => {
         AccessibilityInfo.announceForAccessibility(tag);
     }, [tag]);
@@ -52,7 +53,9 @@ export function Outcome({ scenario, options, chosen, xp, quote, replay }) {
             <Text variant='label' tone='muted' role='heading'>
                 {t('scenario.otherPaths')}
             </Text>
-            {options.map((option) => option !== chosen && <OtherPath key={option.id} option={option} />)}
+            {others.map((option) => (
+                <OtherPath key={option.id} option={option} />
+            ))}
             <Card tone='accentLine'>
                 <Text variant='label' tone='accent' role='heading'>
                     {t('scenario.tryToday')}

@@ -32,7 +32,7 @@ export function Situation({ scenario, options, choose }) {
                     </Card>
                 ))}
                 {!ready && <Stack style={StyleSheet.absoluteFill} />}
-            </Stack>{' '}
+            </Stack>
         </Scroll>
     );
 }
