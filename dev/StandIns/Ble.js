@@ -6,7 +6,7 @@ const DEVICE = { id: 'D4:3A:2C:10:04:49', name: 'Stone 0449' };
 const END_MARKER = new Uint8Array(7).fill(0xff);
 const PACKET_MS = 30;
 
-export function encodeRecord({ ts, kind, seconds }) {
+function encodeRecord({ ts, kind, seconds }) {
     const view = new DataView(new ArrayBuffer(7));
     view.setUint32(0, ts, true);
     view.setUint8(4, kind);

@@ -51,7 +51,7 @@ export const listAwards = (db, limit) =>
 export const listDailyXp = (db, from, to) =>
     db.progress.read('SELECT day, SUM(amount) AS xp FROM awards WHERE day BETWEEN ? AND ? GROUP BY day', [from, to]);
 
-export const selectXp = (state) => state.progress.xp;
+const selectXp = (state) => state.progress.xp;
 export const selectActiveDays = (state) => state.progress.activeDays;
 export const selectGymRank = createSelector([selectXp], (xp) => rankAt('gym', xp));
 export const selectStreak = createSelector([selectActiveDays, selectToday], streakOf);
