@@ -83,9 +83,6 @@ describe.each(['ios', 'android'])('index.js on %s, with the libraries’ own Jav
         const { player, modules } = phone;
         await press('More');
         await press(/rooms/i);
-        fireEvent(await screen.findByRole('button', { name: /^Play/ }), 'layout', {
-            nativeEvent: { layout: { width: 342 } }
-        });
         expect(player.setup).toBeNull();
         await press('Play rain');
 

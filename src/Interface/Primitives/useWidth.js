@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 /** A view's width, and the `onLayout` that measures it. A hidden view measures nothing and keeps its last width. */
-export function useWidth() {
-    const [width, setWidth] = useState(0);
+export function useWidth(expected = 0) {
+    const [width, setWidth] = useState(expected);
     return [width, ({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)];
 }

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { selectRooms } from 'Data/App/Tracks';
@@ -35,11 +36,11 @@ export function Rooms({ navigation }) {
     const { lofi, nature } = useSelector(selectRooms);
     const timerStop = useSelector(selectTimerStop);
     const [timerTrack, setTimerTrack] = useState(null);
-    const [width, onLayout] = useWidth();
+    const [width, onLayout] = useWidth(useWindowDimensions().width);
 
     const tileWidth = Math.floor((width - 2 * sizes.margin - sizes.gap) / 2);
     const tiles = (tracks) => ({
-        data: width > 0 ? tracks : [],
+        data: tracks,
         initialNumToRender: 3,
         renderItem: ({ item }) => <TrackTile track={item} width={tileWidth} onTimer={setTimerTrack} />
     });
