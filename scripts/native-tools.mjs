@@ -27,7 +27,8 @@ export function bundleRelease(phone, entry, stem) {
     // A release build leaves minifying to Hermes.
     const release = ['--entry-file', entry, '--dev', 'false', '--minify', 'false', '--max-workers', '2'];
     const outputs = ['--bundle-output', `${stem}.js`, '--sourcemap-output', `${stem}.map`];
-    reactNative('bundle', '--platform', phone, ...release, ...outputs);
+    // Metro's cache outlives a change to babel.config.js.
+    reactNative('bundle', '--reset-cache', '--platform', phone, ...release, ...outputs);
     return JSON.parse(read(`${stem}.map`)).sources.map((file) => path.relative('.', file));
 }
 
