@@ -1,15 +1,5 @@
 const { expect, test: base } = require('@playwright/test');
 
-const NO_FAULTS = {
-    offline: false,
-    delayMs: 0,
-    refuse: false,
-    stall: false,
-    portal: false,
-    cutAt: null,
-    corrupt: false
-};
-
 /** The app in a page, as a person handles it. Screens under the top one stay mounted, so only what shows is found. */
 function drive(page, request, words) {
     const phone = page.getByRole('main');
@@ -90,7 +80,7 @@ const test = base.extend({
         );
         // Without its socket, Vite cannot reload the page when a file is saved during a run.
         await page.routeWebSocket(/./, () => {});
-        await request.post('/api/dev/switches', { data: NO_FAULTS });
+        await request.delete('/api/dev/switches', { failOnStatusCode: true });
         await run(drive(page, request, require(`../res/langs/${locale.slice(0, 2)}.json`)));
         expect(faults).toEqual([]);
     }

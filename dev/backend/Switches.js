@@ -37,21 +37,24 @@ function sendCut(reply, body, share) {
     reply.raw.write(body.subarray(0, Math.floor(body.length * share)), () => reply.raw.socket?.end());
 }
 
+const NO_FAULTS = {
+    offline: false,
+    delayMs: 0,
+    refuse: false,
+    stall: false,
+    portal: false,
+    cutAt: null,
+    corrupt: false
+};
+
 /** Adds /dev/switches and /dev/requests, and puts every other route behind them. */
 export function addSwitches(server) {
-    const switches = {
-        offline: false,
-        delayMs: 0,
-        refuse: false,
-        stall: false,
-        portal: false,
-        cutAt: null,
-        corrupt: false
-    };
+    const switches = { ...NO_FAULTS };
     let requests = [];
 
     server.get('/dev/switches', async () => switches);
     server.post('/dev/switches', async (request) => Object.assign(switches, checked(Change, request.body)));
+    server.delete('/dev/switches', async () => Object.assign(switches, NO_FAULTS));
     server.get('/dev/requests', async () => requests);
     server.delete('/dev/requests', async () => (requests = []));
 
