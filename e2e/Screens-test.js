@@ -9,8 +9,12 @@ const test = base.extend({
     stop: ({ page }, run, { project }) =>
         run(async (name, sign) => {
             await expect(sign.first()).toBeVisible();
-            // Fades and pictures come to rest.
+            // Pictures come to rest.
             await page.waitForTimeout(project.metadata.saveScreenshots ? 1000 : 300);
+            // Text that is still fading in would be judged at less than its real contrast.
+            await page.waitForFunction(() =>
+                document.getAnimations().every(({ playState }) => playState !== 'running')
+            );
             if (project.metadata.saveScreenshots) {
                 await page.screenshot({ path: `build/screenshots/${project.name}/${name}.png` });
             }
